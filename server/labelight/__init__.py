@@ -1,0 +1,1 @@
+"""Labelight's API: accounts, sync, entitlements and label reading."""
