@@ -1,0 +1,33 @@
+import type { Product } from './product.type';
+
+export interface Barcode {
+  /** The product's one key, normalised as the databases normalise it. */
+  code: string;
+  /** The printed digits of a UPC-E code, under which some products are filed. */
+  fallbackCode?: string;
+}
+
+/** `provider`: a 5xx or an unreadable body. `rate_limit`: the provider's limit is reached. */
+export type LookupFailureCause = 'connection' | 'provider' | 'rate_limit';
+
+export interface LookupFailure {
+  status: 'failed';
+  cause: LookupFailureCause;
+}
+
+export type LookupResult =
+  /** `isExpired`: the refresh failed, so this is a cached copy older than seven days. */
+  | { status: 'found'; product: Product; isExpired: boolean }
+  | { status: 'not_found' }
+  | LookupFailure;
+
+export interface SearchHit {
+  barcode: string;
+  name: string | null;
+  brand: string | null;
+  quantity: string | null;
+  thumbnailUrl: string | null;
+}
+
+export type SearchResult =
+  { status: 'found'; hits: SearchHit[] } | LookupFailure;
