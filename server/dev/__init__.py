@@ -1,0 +1,1 @@
+"""Development entry points, fakes and tools. Production imports none of them."""

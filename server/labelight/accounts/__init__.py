@@ -1,0 +1,1 @@
+"""Sign-in by emailed code, session tokens and account deletion."""

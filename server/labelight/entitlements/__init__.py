@@ -1,0 +1,1 @@
+"""Who has Premium: verified store receipts and operator grants."""

@@ -1,0 +1,58 @@
+"""Environment variables, grouped so that each process requires only those that it uses."""
+
+from typing import Annotated, Literal, TypeVar
+
+from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+PLACEHOLDER_SECRET_MARKERS = ("development", "changeme", "change-me", "changethis")
+
+
+def validate_secret(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value()
+    if len(value) < MIN_SECRET_LENGTH:
+        raise ValueError(f"must have at least {MIN_SECRET_LENGTH} characters")
+    if any(marker in value.lower() for marker in PLACEHOLDER_SECRET_MARKERS):
+        raise ValueError("must not be a development or placeholder secret")
+    return secret
+
+
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: DatabaseUrl
+
+
+class WorkerSettings(DatabaseSettings):
+    celery_broker_url: str = Field(repr=False)
+
+
+class ApiSettings(DatabaseSettings):
+    jwt_secret: Annotated[SecretStr, AfterValidator(validate_secret)]
+
+    smtp_host: str
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_sender: str
+    smtp_tls: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+
+    codes_per_address_per_hour: PositiveInt = 10
+    sign_in_requests_per_client_per_hour: PositiveInt = 200
+    requests_per_user_per_minute: PositiveInt = 1200
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

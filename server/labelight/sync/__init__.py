@@ -1,0 +1,1 @@
+"""Synchronises a user's records between phones."""
