@@ -1,0 +1,31 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type { TokenStorage } from '../types/device.type';
+
+const SERVICE = 'app.labelight.session';
+const USERNAME = 'session';
+
+export const tokenStorage: TokenStorage = {
+  async readToken() {
+    const credentials = await getGenericPassword({ service: SERVICE });
+    return credentials ? credentials.password : null;
+  },
+  async writeToken(token) {
+    const result = await setGenericPassword(USERNAME, token, {
+      service: SERVICE,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    if (!result) {
+      throw new Error(`setGenericPassword returned false: service=${SERVICE}`);
+    }
+  },
+  async deleteToken() {
+    await resetGenericPassword({ service: SERVICE });
+  },
+};
