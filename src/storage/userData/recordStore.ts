@@ -1,0 +1,102 @@
+import { createObservable } from '../../helpers/observable.helper';
+import type { Observable } from '../../types/observable.type';
+import type { StoredFormat } from '../versionedStore';
+import type { GetStore } from './redundantStore';
+import type { StagedWrite } from './stagedWrite';
+import {
+  filterByType,
+  getRecordId,
+  isLive,
+  userRecordSchema,
+  type RecordKey,
+  type RecordOf,
+  type RecordType,
+  type UserRecord,
+} from './userRecord';
+
+const RECORD_FORMAT: StoredFormat<UserRecord> = {
+  name: 'record',
+  version: 1,
+  schema: userRecordSchema,
+};
+/** Frames can be drawn between the reads of two chunks. */
+const READ_CHUNK_SIZE = 500;
+
+export interface RecordStore {
+  /** The ids that `readAll` could not read. Sync downloads them again. */
+  corruptIds: Observable<string[]>;
+  /** Resolves to the stored versions by record id, tombstones included. */
+  readVersions(keys: readonly RecordKey[]): Promise<Map<string, UserRecord>>;
+  readLive<Key extends RecordKey>(
+    key: Key,
+  ): Promise<RecordOf<Key['type']> | null>;
+  /** Resolves to the live records of `types`. Its cost grows with all stored data. */
+  readAll<Type extends RecordType>(...types: Type[]): Promise<RecordOf<Type>[]>;
+  stageRecords(records: readonly UserRecord[]): StagedWrite;
+  stageRemoval(records: readonly UserRecord[]): StagedWrite;
+  removeCorruptRecords(): Promise<void>;
+}
+
+export function createRecordStore(getStore: GetStore): RecordStore {
+  const corruptIds = createObservable<string[]>([]);
+
+  async function readLiveRecords(ids: string[]): Promise<UserRecord[]> {
+    const store = getStore(RECORD_FORMAT);
+    const records: UserRecord[] = [];
+    for (let start = 0; start < ids.length; start += READ_CHUNK_SIZE) {
+      const chunkIds = ids.slice(start, start + READ_CHUNK_SIZE);
+      const chunk = await store.readMany(chunkIds);
+      records.push(...chunk.values());
+      if (chunk.size < chunkIds.length) {
+        const unreadableIds = chunkIds.filter(id => !chunk.has(id));
+        corruptIds.setValue([...corruptIds.getValue(), ...unreadableIds]);
+      }
+    }
+    return records.filter(isLive);
+  }
+
+  function encodeRecords(records: readonly UserRecord[]): [string, string][] {
+    const store = getStore(RECORD_FORMAT);
+    return records.map(record =>
+      store.encodeEntry(getRecordId(record), record),
+    );
+  }
+
+  return {
+    corruptIds,
+    readVersions: async keys =>
+      keys.length > 0
+        ? getStore(RECORD_FORMAT).readMany(keys.map(getRecordId))
+        : new Map(),
+    async readLive<Key extends RecordKey>(key: Key) {
+      const record = await getStore(RECORD_FORMAT).readOne(getRecordId(key));
+      return record && isLive(record)
+        ? (record as RecordOf<Key['type']>)
+        : null;
+    },
+    async readAll(...types) {
+      const prefixes = types.map(type => `${type}/`);
+      const ids = (await getStore(RECORD_FORMAT).listIds()).filter(id =>
+        prefixes.some(prefix => id.startsWith(prefix)),
+      );
+      return filterByType(await readLiveRecords(ids), ...types);
+    },
+    stageRecords: records => ({ entries: encodeRecords(records) }),
+    stageRemoval(records) {
+      if (records.length === 0) return {};
+      return {
+        // An atomic write cannot remove a key, but an empty value reads as absent.
+        entries: encodeRecords(records).map(([key]) => [key, '']),
+        cleanUp: () =>
+          getStore(RECORD_FORMAT).removeMany(records.map(getRecordId)),
+      };
+    },
+    async removeCorruptRecords() {
+      const store = getStore(RECORD_FORMAT);
+      const ids = corruptIds.getValue();
+      const rewritten = await store.readMany(ids);
+      await store.removeMany(ids.filter(id => !rewritten.has(id)));
+      corruptIds.setValue([]);
+    },
+  };
+}
