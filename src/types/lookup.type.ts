@@ -13,6 +13,8 @@ export type LookupFailureCause = 'connection' | 'provider' | 'rate_limit';
 export interface LookupFailure {
   status: 'failed';
   cause: LookupFailureCause;
+  /** With `rate_limit`: the time until the next request is allowed. */
+  retryAfterMs?: number;
 }
 
 export type LookupResult =

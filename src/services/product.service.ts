@@ -1,0 +1,93 @@
+import { compressToUpcE } from '../helpers/gtin.helper';
+import { createProductCache, isCacheEntryFresh } from '../storage/productCache';
+import type { KeyValueStorage } from '../types/device.type';
+import type { Barcode, LookupResult } from '../types/lookup.type';
+import type { Product } from '../types/product.type';
+import { createProductDatabase } from './provider/productDatabase';
+import type { ProviderDependencies } from './provider/providerApi';
+
+/** No method rejects. */
+export interface ProductService {
+  /** Asks the cache, the food database and the cosmetics database, in that order. */
+  lookupProduct(barcode: Barcode, signal?: AbortSignal): Promise<LookupResult>;
+  /** Returns a cached copy of any age, without a request. */
+  getCachedProduct(code: string): Promise<Product | null>;
+  /** Caches a database product unless the cached copy is newer. Callers need not await it. */
+  cacheProduct(product: Product): Promise<void>;
+}
+
+interface ProductServiceDependencies extends ProviderDependencies {
+  storage: KeyValueStorage;
+  getPinnedBarcodes(): Promise<Set<string>>;
+}
+
+export function createProductService(
+  dependencies: ProductServiceDependencies,
+): ProductService {
+  const { storage, getPinnedBarcodes } = dependencies;
+  const cache = createProductCache(storage, getPinnedBarcodes);
+  const databases = [
+    createProductDatabase('off', dependencies),
+    createProductDatabase('obf', dependencies),
+  ];
+  let lastCacheUpdate = Promise.resolve();
+
+  async function fetchFromDatabases(
+    { code, fallbackCode }: Barcode,
+    signal?: AbortSignal,
+  ): Promise<LookupResult> {
+    // History entries and search hits have only the key, so its UPC-E form is derived.
+    const upcE = fallbackCode ?? compressToUpcE(code);
+    for (const requestCode of upcE ? [code, upcE] : [code]) {
+      for (const database of databases) {
+        const result = await database.fetchProduct(requestCode, signal);
+        if (result.status === 'failed') return result;
+        if (result.status === 'unsupported_type')
+          return { status: 'not_found' };
+        if (result.status === 'found') {
+          const product = { ...result.product, barcode: code };
+          return { status: 'found', product, isExpired: false };
+        }
+      }
+    }
+    return { status: 'not_found' };
+  }
+
+  async function getCachedProduct(code: string): Promise<Product | null> {
+    await lastCacheUpdate;
+    return cache.readEntry(code);
+  }
+
+  async function lookupProduct(
+    barcode: Barcode,
+    signal?: AbortSignal,
+  ): Promise<LookupResult> {
+    const cachedProduct = await getCachedProduct(barcode.code);
+    if (cachedProduct && isCacheEntryFresh(cachedProduct)) {
+      return { status: 'found', product: cachedProduct, isExpired: false };
+    }
+
+    const result = await fetchFromDatabases(barcode, signal);
+    if (result.status === 'found') {
+      void cache.writeEntry(barcode.code, result.product);
+    }
+    if (result.status === 'failed' && cachedProduct) {
+      return { status: 'found', product: cachedProduct, isExpired: true };
+    }
+    return result;
+  }
+
+  async function cacheProduct(product: Product): Promise<void> {
+    if (product.source === 'ai_label') return;
+    let write: Promise<void> | undefined;
+    lastCacheUpdate = getCachedProduct(product.barcode).then(cachedProduct => {
+      if (cachedProduct && cachedProduct.fetchedAt > product.fetchedAt) return;
+      write = cache.writeEntry(product.barcode, product);
+    });
+    // Reads wait for the comparison only, never for the storage write.
+    await lastCacheUpdate;
+    await write;
+  }
+
+  return { lookupProduct, getCachedProduct, cacheProduct };
+}

@@ -1,0 +1,31 @@
+import { getProductKey } from '../../helpers/barcode.helper';
+import { foldText } from '../../helpers/text.helper';
+import { removeDuplicates } from '../../helpers/unique.helper';
+import type { Language } from '../../types/locale.type';
+import type { SearchHit } from '../../types/lookup.type';
+import type { IdentityRecord } from './providerRecord';
+
+const TAG_LANGUAGE_PREFIX = /^[a-z]{2}:/;
+
+/** `barcode` is empty when the record has no code. */
+export function parseIdentity(
+  record: IdentityRecord,
+  language: Language,
+): SearchHit {
+  const brands = record.brands.map(brand =>
+    brand.replace(TAG_LANGUAGE_PREFIX, ''),
+  );
+  return {
+    barcode: record.code ? getProductKey(record.code) : '',
+    name:
+      record[`product_name_${language}`] ??
+      record.product_name ??
+      record.generic_name ??
+      record.product_name_en ??
+      record.product_name_es,
+    // The database sorts brands, so the first need not be the main one.
+    brand: removeDuplicates(brands, foldText).join(', ') || null,
+    quantity: record.quantity,
+    thumbnailUrl: record.image_front_small_url ?? record.image_url,
+  };
+}
