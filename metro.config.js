@@ -1,11 +1,20 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Matches a top-level directory only: packages have `build` and `server` directories too. */
+function createDirectoryPattern(name) {
+  const escapedPath = path
+    .join(__dirname, name)
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(`^${escapedPath}(\\${path.sep}|$)`);
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: ['build', 'server']
+      .map(createDirectoryPattern)
+      .concat(defaultConfig.resolver.blockList),
+  },
+});
