@@ -2,29 +2,18 @@ import type { ReactElement } from 'react';
 import { createObservable } from '../../src/helpers/observable.helper';
 import type {
   BarcodeCameraProps,
-  BarcodeFormat,
   BarcodeRead,
   CameraAdapter,
   CameraPermission,
   Photo,
   PhotoCameraProps,
 } from '../../src/types/device.type';
+import { createBarcodeRead } from './barcodeRead';
 import {
   FakeBarcodeView,
   FakePhotoView,
   type CameraHardware,
 } from './FakeCameraViews';
-
-const FORMATS_BY_LENGTH: Record<number, BarcodeFormat> = {
-  8: 'ean-8',
-  12: 'upc-a',
-  13: 'ean-13',
-};
-
-function createRead(code: string | BarcodeRead): BarcodeRead {
-  if (typeof code !== 'string') return code;
-  return { value: code, format: FORMATS_BY_LENGTH[code.length] ?? 'qr-code' };
-}
 
 /** A camera whose permission and field of view are set by a test or the preview. */
 export class FakeCamera implements CameraAdapter {
@@ -85,7 +74,7 @@ export class FakeCamera implements CameraAdapter {
 
   /** Keeps `code` in view: an active view reads it in every frame. */
   showBarcode(code: string | BarcodeRead): void {
-    this.hardware.visibleBarcode.setValue(createRead(code));
+    this.hardware.visibleBarcode.setValue(createBarcodeRead(code));
   }
 
   hideBarcode(): void {
@@ -96,7 +85,7 @@ export class FakeCamera implements CameraAdapter {
   emitFrames(code: string | BarcodeRead, frameCount: number): void {
     for (let index = 0; index < frameCount; index += 1) {
       this.hardware.frameListeners.forEach(listener =>
-        listener(createRead(code)),
+        listener(createBarcodeRead(code)),
       );
     }
   }

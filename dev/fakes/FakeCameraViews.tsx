@@ -2,11 +2,11 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useSyncExternalStore,
   type ReactElement,
 } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { WritableObservable } from '../../src/helpers/observable.helper';
+import { useObservable } from '../../src/hooks/useObservable';
 import type {
   BarcodeCameraProps,
   BarcodeRead,
@@ -31,12 +31,8 @@ interface HardwareProps {
   hardware: CameraHardware;
 }
 
-function useObservable<Value>(observable: WritableObservable<Value>): Value {
-  return useSyncExternalStore(observable.subscribe, observable.getValue);
-}
-
 /** Reports an absent camera, drives the torch and returns whether the session runs. */
-function useCameraSession({
+function useFakeSession({
   hardware,
   isActive,
   isTorchOn,
@@ -64,7 +60,7 @@ export function FakeBarcodeView({
   ...sessionProps
 }: BarcodeCameraProps & HardwareProps): ReactElement {
   const { hardware, isTorchOn } = sessionProps;
-  const isRunning = useCameraSession(sessionProps);
+  const isRunning = useFakeSession(sessionProps);
   const visibleBarcode = useObservable(hardware.visibleBarcode);
   const reportRead = useEffectEvent(onRead);
 
@@ -96,7 +92,7 @@ export function FakePhotoView({
   ref,
   ...sessionProps
 }: PhotoCameraProps & HardwareProps): ReactElement {
-  const isRunning = useCameraSession(sessionProps);
+  const isRunning = useFakeSession(sessionProps);
   const photo = useObservable(sessionProps.hardware.photo);
 
   useImperativeHandle(ref, () => ({
