@@ -42,7 +42,8 @@ export const test = baseTest.extend<PhoneFixtures>({
     await use(context);
   },
 
-  openPhone: async ({ browser, baseURL = '', pageErrors }, use) => {
+  openPhone: async ({ browser, baseURL, pageErrors }, use) => {
+    if (!baseURL) throw new Error('baseURL is not set');
     const contexts: BrowserContext[] = [];
     await use(async options => {
       const context = await browser.newContext(options);
