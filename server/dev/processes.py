@@ -1,8 +1,13 @@
 """Helpers for the tests and benchmarks that start servers on the loopback interface."""
 
 import socket
+import threading
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+
+import uvicorn
+from fastapi import FastAPI
 
 POLL_INTERVAL_SECONDS = 0.02
 
@@ -23,3 +28,18 @@ def wait_until(condition: Callable[[], object], timeout_seconds: float = 30) -> 
         if time.monotonic() > deadline:
             raise TimeoutError(f"The condition was still false after {timeout_seconds} seconds.")
         time.sleep(POLL_INTERVAL_SECONDS)
+
+
+@contextmanager
+def serve_in_thread(app: FastAPI) -> Iterator[str]:
+    """Serve `app` with uvicorn in this process, and yield its URL."""
+    server = uvicorn.Server(uvicorn.Config(app, port=0, log_config=None, timeout_keep_alive=600))
+    thread = threading.Thread(target=server.run, daemon=True)
+    thread.start()
+    wait_until(lambda: server.started)
+    _, port = server.servers[0].sockets[0].getsockname()
+    try:
+        yield f"http://127.0.0.1:{port}"
+    finally:
+        server.should_exit = True
+        thread.join()

@@ -1,9 +1,12 @@
 """Environment variables, grouped so that each process requires only those that it uses."""
 
+from contextlib import suppress
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_LENGTH = 32
 PLACEHOLDER_SECRET_MARKERS = ("development", "changeme", "change-me", "changethis")
@@ -18,7 +21,14 @@ def validate_secret(secret: SecretStr) -> SecretStr:
     return secret
 
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+def validate_database_url(url: str) -> str:
+    with suppress(ArgumentError, ValueError):
+        if make_url(url).drivername in ("postgresql", "postgres"):
+            return url
+    raise ValueError("must have the form postgresql://user:password@host:port/database")
+
+
+DatabaseUrl = Annotated[str, AfterValidator(validate_database_url), Field(repr=False)]
 
 
 class DatabaseSettings(BaseSettings):

@@ -43,7 +43,7 @@ class AuthenticatedUser:
 
 @cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
-    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+    return jwt.Key.from_secret(secret.get_secret_value(), ALGORITHM)
 
 
 def issue_token(session: AsyncSession, secret: SecretStr, user_id: UUID) -> str:

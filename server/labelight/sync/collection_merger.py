@@ -54,8 +54,7 @@ class CollectionMerger:
                 self._redirect_item(record)
             # A rename is redirected. A deletion is not: its sender has never seen the survivor.
             case CollectionRecord(deleted=False):
-                survivor_id = self._find_survivor_id(record.id)
-                apply_record(self._working_set, record.replace_fields(id=survivor_id))
+                self._redirect_rename(record)
 
     async def merge_duplicates(self) -> None:
         working_set = self._working_set
@@ -94,6 +93,12 @@ class CollectionMerger:
 
     async def _load_move_targets(self, items: list[CollectionItemRecord]) -> None:
         await self._working_set.load_stored_versions(list(map(self._copy_to_survivor, items)))
+
+    def _redirect_rename(self, merged: CollectionRecord) -> None:
+        survivor_key = (CollectionRecord, self._find_survivor_id(merged.id))
+        if survivor := self._working_set.get_record(survivor_key):
+            renamed = survivor.replace_fields(name=merged.name, updated_at=merged.updated_at)
+            apply_record(self._working_set, renamed)
 
     def _redirect_item(self, item: CollectionItemRecord) -> None:
         # A first addition has the same result as if it had arrived before the merge.

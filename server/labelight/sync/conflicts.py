@@ -33,6 +33,7 @@ def apply_record(working_set: WorkingSet, record: Record) -> None:
     if current is not None and record.updated_at < current.updated_at:
         return
     if record.deleted and working_set.has_live_children(record.key):
+        working_set.put_record(current or record.replace_fields(deleted=False))
         return
     working_set.put_record(record)
     if not record.deleted:

@@ -1,28 +1,17 @@
-"""Serves an application with uvicorn in a thread, so that tests use real HTTP and WebSockets."""
+"""Tests reach the application through real HTTP and WebSocket connections."""
 
-import threading
 from contextlib import contextmanager
 
 import httpx
-import uvicorn
 
-from dev.processes import wait_until
+from dev.processes import serve_in_thread
 
 
 @contextmanager
 def serve_app(app):
     """Yield an HTTP client of `app` that has no token."""
-    server = uvicorn.Server(uvicorn.Config(app, port=0, log_config=None, timeout_keep_alive=600))
-    thread = threading.Thread(target=server.run, daemon=True)
-    thread.start()
-    wait_until(lambda: server.started)
-    _, port = server.servers[0].sockets[0].getsockname()
-    try:
-        with create_http_client(f"http://127.0.0.1:{port}") as client:
-            yield client
-    finally:
-        server.should_exit = True
-        thread.join()
+    with serve_in_thread(app) as url, create_http_client(url) as client:
+        yield client
 
 
 def create_http_client(base_url, token=None):

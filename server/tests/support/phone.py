@@ -3,6 +3,8 @@
 import json
 from contextlib import contextmanager
 
+import pytest
+from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
 from tests.support.api_server import create_http_client
@@ -13,6 +15,16 @@ def connect_websocket(http_client):
     return connect(
         str(http_client.base_url.copy_with(scheme="ws", path="/sync/updates")), proxy=None
     )
+
+
+def receive_message(websocket):
+    return json.loads(websocket.recv(timeout=30))
+
+
+def receive_close_code(websocket):
+    with pytest.raises(ConnectionClosed) as closed:
+        receive_message(websocket)
+    return closed.value.rcvd.code
 
 
 class Phone:
@@ -52,5 +64,5 @@ class Phone:
         """Yield an authenticated WebSocket whose initial message has been read."""
         with connect_websocket(self.http) as websocket:
             websocket.send(json.dumps({"token": self.token}))
-            websocket.recv(timeout=30)
+            receive_message(websocket)
             yield websocket
