@@ -20,6 +20,7 @@ import { ServiceGroup } from './launcher/serviceGroup';
 const PREVIEW_PORT = 5173;
 const API_PORT = 8000;
 const METRO_PORT = 8081;
+const PARENT_POLL_INTERVAL_MS = 200;
 
 const host = process.env.LABELIGHT_DEV_HOST || LOOPBACK_HOST;
 const services = new ServiceGroup();
@@ -125,7 +126,8 @@ async function startAll(): Promise<void> {
   printLine(`Labelight is running at ${preview.url} (Ctrl-C stops it)`);
 }
 
-async function stopAndExit(exitCode: number): Promise<never> {
+async function stopAndExit(exitCode: number): Promise<void> {
+  if (services.isStopping) return;
   await services.stopAll();
   process.exit(exitCode);
 }
@@ -133,6 +135,12 @@ async function stopAndExit(exitCode: number): Promise<never> {
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => stopAndExit(0));
 }
+
+// npm forwards SIGTERM to the script's shell, and dash exits without forwarding it.
+const parentProcessId = process.ppid;
+setInterval(() => {
+  if (process.ppid !== parentProcessId) void stopAndExit(0);
+}, PARENT_POLL_INTERVAL_MS);
 
 startAll().catch((error: Error) => {
   if (services.isStopping) return;

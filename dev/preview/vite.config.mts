@@ -66,7 +66,7 @@ const proxy = {
     '^/(clients|images)/',
     process.env.PREVIEW_PRODUCT_SERVER_URL,
   ),
-  ...createProxyRoute('/inbox', process.env.PREVIEW_INBOX_URL, {
+  ...createProxyRoute('^/inbox$', process.env.PREVIEW_INBOX_URL, {
     // `false` answers 404, so sign-in codes never reach another machine.
     bypass: ({ socket }) =>
       socket.remoteAddress === socket.localAddress ? undefined : false,
