@@ -1,0 +1,13 @@
+"""Returns a fixed ingredient list for every photo, for tests that do not need real OCR."""
+
+from PIL.Image import Image
+
+FAKE_INGREDIENTS_TEXT = (
+    "Wheat flour, sugar, palm oil, skimmed milk powder, emulsifier (soy lecithin), salt. "
+    "May contain peanuts."
+)
+
+
+class FakeOcrEngine:
+    def read_ingredients(self, _photo: Image, /) -> str:
+        return FAKE_INGREDIENTS_TEXT

@@ -1,0 +1,1 @@
+"""Reads the ingredient list from a photo of a package."""

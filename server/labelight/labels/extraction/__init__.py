@@ -1,0 +1,1 @@
+"""Selects the ingredient list and its allergen statements from the recognised lines."""

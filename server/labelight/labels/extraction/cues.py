@@ -1,0 +1,71 @@
+"""Finds the phrases of `data/cues/*.toml`, which tell the parts of a label apart.
+
+Each file holds one language. A phrase is a regular expression that matches whole words of folded
+text (lower case, no accents). A space in it is optional, because OCR drops spaces.
+"""
+
+import re
+import tomllib
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
+
+from labelight.labels.vocabulary import fold_text, split_words
+
+CUES_DIRECTORY = Path(__file__).parent.parent / "data" / "cues"
+
+
+class CueType(StrEnum):
+    # Single words that introduce a list. They are matched with tolerance for OCR errors.
+    HEADING = "headings"
+    # Uses of a heading's word that introduce no list.
+    FALSE_HEADING = "false_headings"
+    CONTAINS = "contains"
+    MAY_CONTAIN = "may_contain"
+    # Uses of a statement's phrase that declare nothing, such as negations.
+    FALSE_STATEMENT = "false_statements"
+    # The start of another subject, even where the punctuation before it is missing.
+    SECTION = "sections"
+    # The start of another subject only at the start of a sentence, since lists contain it too.
+    NOTE = "notes"
+    NUTRIENT = "nutrients"
+
+
+@cache
+def _load_languages() -> dict[str, dict[str, list[str]]]:
+    return {
+        path.stem: tomllib.loads(path.read_text(encoding="utf-8"))
+        for path in sorted(CUES_DIRECTORY.glob("*.toml"))
+    }
+
+
+@cache
+def get_phrases(cue_type: CueType) -> list[str]:
+    return [phrase for cues in _load_languages().values() for phrase in cues.get(cue_type, [])]
+
+
+@cache
+def _compile_pattern(cue_type: CueType) -> re.Pattern[str]:
+    alternatives = "|".join(phrase.replace(" ", r"\s*") for phrase in get_phrases(cue_type))
+    # The lookahead lets matches overlap.
+    return re.compile(rf"(?<![a-z])(?=({alternatives})(?:(?<![a-z])|(?![a-z])))")
+
+
+def find_cues(cue_type: CueType, text: str) -> list[range]:
+    """Return the index range in `text` of each phrase of `cue_type`."""
+    return [range(*match.span(1)) for match in _compile_pattern(cue_type).finditer(fold_text(text))]
+
+
+def match_cue(cue_type: CueType, text: str) -> bool:
+    """Return whether the first word of `text` starts a phrase of `cue_type`."""
+    return bool(_compile_pattern(cue_type).match(re.sub(r"^\W+", "", fold_text(text))))
+
+
+def detect_language(text: str) -> str | None:
+    """Return the language with the most common words in `text`, or None if there is a tie."""
+    words = split_words(text)
+    (second_count, _), (best_count, language) = sorted(
+        (sum(word in cues["common_words"] for word in words), language)
+        for language, cues in _load_languages().items()
+    )[-2:]
+    return language if best_count > second_count else None

@@ -1,0 +1,1 @@
+"""Converts pixels to positioned lines of text."""
