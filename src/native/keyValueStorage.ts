@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createMutex } from '../helpers/mutex.helper';
 import type { KeyValueStorage } from '../types/device.type';
 
 type Entry = [key: string, value: string];
@@ -43,7 +44,7 @@ function splitIntoBatches<Item>(
  */
 export function createKeyValueStorage(): KeyValueStorage {
   const database = createAsyncStorage(DATABASE_NAME);
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const runExclusive = createMutex();
   let mayHaveJournal = true;
 
   async function writeJournal(entries: Entry[]): Promise<void> {
@@ -71,15 +72,13 @@ export function createKeyValueStorage(): KeyValueStorage {
   function enqueueOperation<Result>(
     operation: () => Promise<Result>,
   ): Promise<Result> {
-    const result = lastOperation.then(async () => {
+    return runExclusive(async () => {
       if (mayHaveJournal && (await database.getItem(FIRST_JOURNAL_KEY))) {
         await applyJournal();
       }
       mayHaveJournal = false;
       return operation();
     });
-    lastOperation = Promise.allSettled([result]);
-    return result;
   }
 
   return {
