@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     CompoundSelect,
+    Integer,
     Row,
     Table,
     any_,
@@ -31,6 +32,9 @@ RecordT = TypeVar("RecordT", bound=Record)
 
 @cache
 def build_changes_query() -> CompoundSelect[int, str, Any]:
+    # A subquery hides the limit from the planner, which then always reads the revision indexes
+    # in order. With a known limit, it sorts all rows of a user whose row count it underestimates.
+    limit = select(bindparam("limit", type_=Integer)).scalar_subquery()
     selects = [
         select(
             entry.model.revision,
@@ -40,10 +44,10 @@ def build_changes_query() -> CompoundSelect[int, str, Any]:
         .where(entry.model.user_id == bindparam("user_id"))
         .where(entry.model.revision > bindparam("since"))
         .order_by(entry.model.revision)
-        .limit(bindparam("limit"))
+        .limit(limit)
         for entry in RECORD_TABLES.values()
     ]
-    return union_all(*selects).order_by("revision").limit(bindparam("limit"))
+    return union_all(*selects).order_by("revision").limit(limit)
 
 
 async def select_changes(
