@@ -15,6 +15,9 @@ from labelight.database import open_database
 from labelight.entitlements import endpoints as entitlements
 from labelight.entitlements.verifier import ReceiptVerifier
 from labelight.error_handlers import EXCEPTION_HANDLERS
+from labelight.labels import endpoints as labels
+from labelight.labels.engine import OcrEngine
+from labelight.labels.pool import open_reader_pool
 from labelight.notifications import open_change_listener
 from labelight.settings import ApiSettings
 from labelight.sync import endpoints as sync
@@ -41,21 +44,26 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api.include_router(sync.router)
     api.include_router(sync_websocket.router)
     api.include_router(entitlements.router)
+    api.include_router(labels.router)
     return api
 
 
-def create_app(settings: ApiSettings, *, receipt_verifier: ReceiptVerifier) -> FastAPI:
+def create_app(
+    settings: ApiSettings, *, ocr_engine: OcrEngine, receipt_verifier: ReceiptVerifier
+) -> FastAPI:
     @asynccontextmanager
     async def open_resources(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
         async with (
             open_database(settings.database_url) as session_factory,
             open_change_listener(settings.database_url) as change_listener,
+            open_reader_pool(ocr_engine) as reader_pool,
         ):
             # Dependencies read these from `request.state`.
             yield {
                 "settings": settings,
                 "session_factory": session_factory,
                 "change_listener": change_listener,
+                "reader_pool": reader_pool,
                 "receipt_verifier": receipt_verifier,
             }
 

@@ -11,6 +11,7 @@ from labelight.database import DATABASE_UNAVAILABLE_ERRORS, run_in_session
 from labelight.entitlements import service as entitlements
 from labelight.entitlements.verifier import PaidPlan
 from labelight.errors import ApiError
+from labelight.labels.commands import read_label
 from labelight.settings import DatabaseSettings, load_settings
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -20,6 +21,9 @@ DAYS_BY_PLAN = {"monthly": 31, "yearly": 366}
 @click.group()
 def cli() -> None:
     """Operator commands of the Labelight server."""
+
+
+cli.add_command(read_label)
 
 
 @cli.command()

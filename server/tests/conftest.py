@@ -8,6 +8,7 @@ import pytest
 
 from dev.accounts import create_account
 from dev.databases import create_temporary_database
+from dev.fake_ocr_engine import FakeOcrEngine
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.settings import DevelopmentSettings
 from labelight.app import create_app
@@ -17,7 +18,7 @@ from tests.support.smtp_server import serve_smtp
 
 
 def create_test_app(settings, **dependencies):
-    fakes = {"receipt_verifier": FakeReceiptVerifier()}
+    fakes = {"ocr_engine": FakeOcrEngine(), "receipt_verifier": FakeReceiptVerifier()}
     return create_app(settings, **fakes | dependencies)
 
 
