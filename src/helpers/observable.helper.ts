@@ -25,3 +25,12 @@ export function createObservable<Value>(
     },
   };
 }
+
+/** Calls `listener` when any source changes, until the returned function is called. */
+export function subscribeToAll(
+  sources: Pick<Observable<unknown>, 'subscribe'>[],
+  listener: () => void,
+): () => void {
+  const subscriptions = sources.map(source => source.subscribe(listener));
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

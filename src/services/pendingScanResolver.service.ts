@@ -1,0 +1,84 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { getLocalDate } from '../helpers/date.helper';
+import { subscribeToAll } from '../helpers/observable.helper';
+import type { Observable } from '../types/observable.type';
+import type { Product } from '../types/product.type';
+import type { PendingScan } from '../types/scan.type';
+import type { PendingScanService } from './pendingScans.service';
+import type { ScanService } from './scan.service';
+import type { ScanQuotaService } from './scanQuota.service';
+
+// The provider allows 15 reads a minute; the remainder is left for live scans.
+const BATCH_SIZE = 7;
+const BATCH_INTERVAL_MS = millisecondsInMinute;
+
+export interface PendingScanResolver {
+  /** Resolves pending scans in the background until the returned function is called. */
+  start(onResolved: (products: Product[]) => void): () => void;
+}
+
+interface Dependencies {
+  scans: ScanService;
+  pendingScans: PendingScanService;
+  quota: ScanQuotaService;
+  today: Observable<string>;
+  isOnline: Observable<boolean>;
+  isForeground: Observable<boolean>;
+}
+
+export function createPendingScanResolver({
+  scans,
+  pendingScans,
+  quota,
+  today,
+  isOnline,
+  isForeground,
+}: Dependencies): PendingScanResolver {
+  let isResolving = false;
+
+  /** Yesterday's scans must not use up today's free scans without being asked for. */
+  function isResolvable({ barcode, scannedAt }: PendingScan): boolean {
+    return (
+      pendingScans.findScan(barcode.code)?.status === 'waiting' &&
+      (quota.remainingScanCount.getValue() === Infinity ||
+        getLocalDate(scannedAt) === today.getValue())
+    );
+  }
+
+  async function resolveBatch(): Promise<Product[]> {
+    const oldestScans = pendingScans.scans
+      .getValue()
+      .filter(isResolvable)
+      .reverse()
+      .slice(0, BATCH_SIZE);
+    const resolvedProducts: Product[] = [];
+    for (const scan of oldestScans) {
+      // The user may have deleted or opened it during an earlier lookup of this batch.
+      if (!isResolvable(scan)) continue;
+      const result = await scans.scanProduct(scan).catch(() => null);
+      if (result?.status === 'found') resolvedProducts.push(result.product);
+    }
+    return resolvedProducts;
+  }
+
+  return {
+    start(onResolved) {
+      async function runBatch(): Promise<void> {
+        if (isResolving || !isOnline.getValue() || !isForeground.getValue())
+          return;
+        isResolving = true;
+        const resolvedProducts = await resolveBatch();
+        isResolving = false;
+        if (resolvedProducts.length > 0) onResolved(resolvedProducts);
+      }
+
+      const unsubscribe = subscribeToAll([isOnline, isForeground], runBatch);
+      const timer = setInterval(runBatch, BATCH_INTERVAL_MS);
+      void runBatch();
+      return () => {
+        unsubscribe();
+        clearInterval(timer);
+      };
+    },
+  };
+}
