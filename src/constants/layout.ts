@@ -1,0 +1,13 @@
+export const SPACING = { xs: 6, sm: 10, md: 16, lg: 24, xl: 32 } as const;
+export const RADIUS = {
+  thumbnail: 8,
+  control: 12,
+  card: 16,
+  pill: 999,
+} as const;
+
+export const CARD_GAP = 12;
+export const CARD_PADDING = 14;
+export const CARD_SHADOW = '0 3px 6px rgba(0, 0, 0, 0.06)';
+export const MIN_TARGET_SIZE = 48;
+export const TAB_BAR_HEIGHT = 65;

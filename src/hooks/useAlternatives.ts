@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { EvaluatedProduct } from '../analysis/compareProducts';
+import { selectAlternatives } from '../analysis/selectAlternatives';
+import { useServices } from '../context/ServicesContext';
+import type { Product } from '../types/product.type';
+import { useHousehold } from './useHousehold';
+import { useObservable } from './useObservable';
+import { useTier } from './useTier';
+
+export function useAlternatives(product: Product): EvaluatedProduct[] {
+  const { alternatives, device } = useServices();
+  const isOnline = useObservable(device.isOnline);
+  const household = useHousehold();
+  const tier = useTier();
+  const { data: candidates } = useQuery({
+    queryKey: ['alternatives', product.barcode, product.comparisonCategory],
+    queryFn: ({ signal }) => alternatives.fetchCandidates(product, signal),
+    enabled: isOnline,
+    staleTime: Infinity,
+  });
+
+  return useMemo(
+    () =>
+      isOnline && candidates
+        ? selectAlternatives(product, candidates, household, tier)
+        : [],
+    [isOnline, product, candidates, household, tier],
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState } from 'react';
+import { analyzeProduct } from '../analysis/analyzeProduct';
+import { useServices } from '../context/ServicesContext';
+import { createEmptyProduct } from '../helpers/labelResult.helper';
+import type { LabelFailure } from '../services/label.service';
+import type { CropRegion, Photo } from '../types/device.type';
+import type { ProductKind } from '../types/product.type';
+import { useSaveEdit } from './useSaveEdit';
+
+export type UploadState =
+  'idle' | 'sending' | Exclude<LabelFailure, 'cancelled'>;
+
+interface LabelUpload {
+  state: UploadState;
+  /** Resolves to whether a label result was stored. */
+  sendPhoto(photo: Photo, region: CropRegion): Promise<boolean>;
+  cancelUpload(): void;
+}
+
+/** Without `knownKind`, the recognised text decides between food and cosmetic. */
+export function useLabelUpload(
+  barcode: string,
+  knownKind?: ProductKind,
+): LabelUpload {
+  const { labels, labelResults } = useServices();
+  const saveEdit = useSaveEdit();
+  const [state, setState] = useState<UploadState>('idle');
+  const controller = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controller.current?.abort(), []);
+
+  async function sendPhoto(photo: Photo, region: CropRegion): Promise<boolean> {
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    setState('sending');
+    const reading = await labels.readLabel(photo, region, signal);
+    if (signal.aborted) return false;
+    if ('failure' in reading) {
+      setState(reading.failure === 'cancelled' ? 'idle' : reading.failure);
+      return false;
+    }
+
+    const { ingredientsText } = reading;
+    const kind =
+      knownKind ??
+      analyzeProduct({ ...createEmptyProduct(barcode), ingredientsText }).kind;
+    const isSaved = await saveEdit(
+      labelResults.saveResult({ barcode, ingredientsText, kind }),
+    );
+    setState('idle');
+    return isSaved;
+  }
+
+  function cancelUpload(): void {
+    controller.current?.abort();
+    setState('idle');
+  }
+
+  return { state, sendPhoto, cancelUpload };
+}
