@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  compareProducts,
+  isNutritionComparable,
+  type ProductPair,
+} from '../../analysis/compareProducts';
+import { SPACING } from '../../constants/layout';
+import {
+  describeNutritionBasis,
+  getProductName,
+} from '../../helpers/verdictText.helper';
+import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
+import type { Product } from '../../types/product.type';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Card from '../Card';
+import ProductCredit from '../Product/ProductCredit';
+import ProductImage from '../ProductImage';
+import StatusView from '../StatusView';
+import Tag from '../Tag';
+import Touchable from '../Touchable';
+import ComparisonCell from './ComparisonCell';
+
+const SIDES = [0, 1] as const;
+
+interface Props {
+  first: Product;
+  second: Product;
+  onOpenProduct(product: Product): void;
+}
+
+export default function ComparisonTable({
+  first,
+  second,
+  onOpenProduct,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const evaluateProduct = useEvaluateProduct();
+  const pair: ProductPair = [
+    { product: first, evaluation: evaluateProduct(first) },
+    { product: second, evaluation: evaluateProduct(second) },
+  ];
+
+  if (pair.some(({ evaluation }) => evaluation.kind === 'cosmetic')) {
+    return (
+      <StatusView
+        icon="water"
+        tone="neutral"
+        title={t('comparison.foodOnly')}
+        message={t('comparison.chooseAnother')}
+      />
+    );
+  }
+
+  function renderHeading(product: Product): ReactNode {
+    const name = getProductName(t, product.barcode, product);
+    return (
+      <Touchable
+        label={name}
+        onPress={() => onOpenProduct(product)}
+        style={styles.heading}
+      >
+        <ProductImage url={product.imageUrl} kind="food" height={88} />
+        <AppText variant="label" isCentered numberOfLines={3}>
+          {name}
+        </AppText>
+        <AppText variant="caption" isSecondary isCentered>
+          {describeNutritionBasis(t, product)}
+        </AppText>
+        {product.source === 'ai_label' && (
+          <Tag tone="info" icon="sparkles" label={t('product.aiEstimate')} />
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.columns}>
+        {renderHeading(first)}
+        {renderHeading(second)}
+      </View>
+      {!isNutritionComparable(pair) && (
+        <Banner tone="info" message={t('comparison.differentBasis')} />
+      )}
+      <Card>
+        {compareProducts(pair).map(row => (
+          <View key={row.criterion} style={styles.criterion}>
+            <AppText
+              variant="captionLabel"
+              role="heading"
+              isSecondary
+              isCentered
+            >
+              {t(`criterion.${row.criterion}`)}
+            </AppText>
+            <View style={styles.columns}>
+              {SIDES.map(side => (
+                <ComparisonCell
+                  key={side}
+                  criterion={row.criterion}
+                  item={pair[side]}
+                  value={row.values[side]}
+                  isBetter={row.betterIndex === side}
+                />
+              ))}
+            </View>
+          </View>
+        ))}
+      </Card>
+      <ProductCredit product={first.source === 'ai_label' ? second : first} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.xs },
+  heading: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 4,
+  },
+  criterion: { gap: 4 },
+});

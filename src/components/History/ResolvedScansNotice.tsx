@@ -1,0 +1,79 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { showToast } from '../../helpers/toast.helper';
+import {
+  getProductName,
+  listAffectedMembers,
+} from '../../helpers/verdictText.helper';
+import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
+import { useHousehold } from '../../hooks/useHousehold';
+import type { Product } from '../../types/product.type';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Button from '../Button';
+import Sheet from '../Sheet';
+import { getAlertTag } from '../verdictTags';
+
+/** Resolves pending scans, and names those that conflict with the profile or could not be checked. */
+export default function ResolvedScansNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { pendingScanResolver, device } = useServices();
+  const household = useHousehold();
+  const evaluateProduct = useEvaluateProduct();
+  const [flaggedProducts, setFlaggedProducts] = useState<Product[]>([]);
+
+  const reportResolvedProducts = useEffectEvent((products: Product[]) => {
+    const newlyFlagged = products.filter(product =>
+      getAlertTag(t, evaluateProduct(product)),
+    );
+    if (newlyFlagged.length === 0) {
+      showToast(t('pending.resolved', { count: products.length }));
+      return;
+    }
+    device.haptics.triggerAlertPulse();
+    setFlaggedProducts(current => [...current, ...newlyFlagged]);
+  });
+
+  useEffect(
+    () => pendingScanResolver.start(reportResolvedProducts),
+    [pendingScanResolver],
+  );
+
+  if (flaggedProducts.length === 0) return null;
+
+  function renderProduct(product: Product): ReactNode {
+    const evaluation = evaluateProduct(product);
+    const alert = getAlertTag(t, evaluation);
+    if (!alert) return null;
+    const affectedMembers = listAffectedMembers(
+      t,
+      evaluation.conflicts,
+      household,
+    );
+    return (
+      <Banner
+        key={product.barcode}
+        tone={alert.tone}
+        title={getProductName(t, product.barcode, product)}
+        message={
+          affectedMembers ? `${alert.label} (${affectedMembers})` : alert.label
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('pending.conflictTitle')}
+      onClose={() => setFlaggedProducts([])}
+    >
+      <AppText isSecondary>{t('pending.conflictMessage')}</AppText>
+      {flaggedProducts.map(renderProduct)}
+      <Button
+        label={t('common.understood')}
+        onPress={() => setFlaggedProducts([])}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DARK_SURFACE } from '../../constants/colors';
+import { CARD_GAP } from '../../constants/layout';
+import { COSMETIC_ICON } from '../../constants/verdictStyles';
+import type { ProductAnalysis } from '../../types/evaluation.type';
+import AppText from '../AppText';
+import DarkCard from '../DarkCard';
+import Icon from '../Icon';
+import Row from '../Row';
+
+interface Props {
+  analysis: ProductAnalysis;
+}
+
+export default function CosmeticVerdict({
+  analysis: { cosmeticFlags, listStatus },
+}: Props): ReactNode {
+  const { t } = useTranslation();
+
+  function getHeadline(): string {
+    if (cosmeticFlags.length > 0)
+      return t('cosmetics.flagCount', { count: cosmeticFlags.length });
+    return t(
+      listStatus === 'recognised' ? 'cosmetics.noFlags' : 'cosmetics.unknown',
+    );
+  }
+
+  return (
+    <DarkCard>
+      <Row gap={CARD_GAP}>
+        <Icon
+          name={COSMETIC_ICON}
+          color={DARK_SURFACE.quality.grey}
+          size={40}
+        />
+        <View style={styles.text}>
+          <AppText variant="captionLabel" color={DARK_SURFACE.secondaryText}>
+            {t('light.cosmetic')}
+          </AppText>
+          <AppText variant="heading" role="heading" color={DARK_SURFACE.text}>
+            {getHeadline()}
+          </AppText>
+        </View>
+      </Row>
+      <AppText variant="caption" color={DARK_SURFACE.secondaryText}>
+        {t('cosmetics.scope')}
+      </AppText>
+    </DarkCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isStoreInternalCode } from '../../helpers/barcode.helper';
+import { describeEvidence } from '../../helpers/verdictText.helper';
+import { useLocale } from '../../hooks/useLocale';
+import type { Evaluation, EvaluationNote } from '../../types/evaluation.type';
+import type { Product } from '../../types/product.type';
+import Banner from '../Banner';
+
+interface Props {
+  product: Product;
+  evaluation: Evaluation;
+  isExpired: boolean;
+}
+
+function describeNote(t: TFunction, note: EvaluationNote): string {
+  switch (note.type) {
+    case 'diet_uncertain':
+      return t(`notes.dietUncertain.${note.diet}`, {
+        evidence: describeEvidence(t, note.evidence),
+      });
+    case 'diet_unknown':
+      return t('notes.dietUnknown', { diet: t(`diet.${note.diet}`) });
+    case 'terms_unchecked':
+      return t('notes.termsUnchecked');
+    case 'premium_alerts_paused':
+      return t('notes.alertsPaused');
+  }
+}
+
+export default function ProductNotes({
+  product,
+  evaluation,
+  isExpired,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const undetectedNames = evaluation.undetectedAllergens.map(allergen =>
+    t(`allergen.${allergen}`).toLowerCase(),
+  );
+
+  return (
+    <>
+      {isStoreInternalCode(product.barcode) && (
+        <Banner tone="info" message={t('product.storeCode')} />
+      )}
+      {isExpired && (
+        <Banner
+          tone="info"
+          message={t('product.expiredCopy', {
+            date: formatDate(product.fetchedAt),
+          })}
+        />
+      )}
+      {evaluation.notes.map((note, index) => (
+        <Banner key={index} tone="caution" message={describeNote(t, note)} />
+      ))}
+      {undetectedNames.length > 0 && (
+        <Banner
+          tone="neutral"
+          message={t('notes.notDetected', {
+            names: undetectedNames.join(', '),
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SignInFlow } from '../../hooks/useSignIn';
+import Button from '../Button';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import TextField from '../TextField';
+
+interface Props {
+  flow: SignInFlow;
+  email: string;
+  onChangeEmail(email: string): void;
+}
+
+export default function EmailForm({
+  flow,
+  email,
+  onChangeEmail,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ListRow
+        icon="mail"
+        title={t('signIn.emailTitle')}
+        detail={t('signIn.emailMessage')}
+      />
+      <TextField
+        label={t('signIn.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        value={email}
+        errorMessage={flow.errorMessage}
+        onChangeText={onChangeEmail}
+        onSubmitEditing={() => flow.requestCode(email)}
+      />
+      <Button
+        label={t('signIn.sendCode')}
+        onPress={() => flow.requestCode(email)}
+        isBusy={flow.isBusy}
+      />
+    </Card>
+  );
+}
