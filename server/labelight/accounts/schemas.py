@@ -12,6 +12,9 @@ Language = Literal["en", "es"]
 def normalize_email(email: str) -> str:
     """Return the lowercase ASCII form of `email`, or raise `ValueError` with the reason."""
     address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
+    # The standard library decodes such a word in the To header, which would change the address.
+    if "=?" in address.local_part:
+        raise ValueError("The address must not contain a MIME encoded word.")
     return f"{address.ascii_local_part}@{address.ascii_domain}".lower()
 
 

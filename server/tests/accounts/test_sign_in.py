@@ -52,6 +52,7 @@ def test_response_does_not_reveal_whether_an_account_exists(api, email, phone):
         "",
         "ana",
         "ana@example",
+        "=?utf-8?q?a=0D=0Ab?=@example.com",
         "a@example.com, b@example.com",
         "a@example.com\r\nBcc: b",
         "\0@a.es",
