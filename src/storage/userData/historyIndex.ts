@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createObservable } from '../../helpers/observable.helper';
+import { FREE_TIER } from '../../helpers/tier.helper';
 import type { Observable } from '../../types/observable.type';
 import type { HistoryEntry, HistoryState } from '../../types/userData.type';
 import type { StoredFormat } from '../versionedStore';
@@ -9,8 +10,9 @@ import type { RecordIndex, UserDatabase } from './userDatabase';
 import { filterByType, isLive, type RecordOf } from './userRecord';
 
 /** One more than the free tier shows, which tells whether any entry is hidden. */
-const MIN_LOADED_ENTRIES = 21;
-const INDEXED_ENTRY_COUNT = 25;
+const MIN_LOADED_ENTRIES = FREE_TIER.visibleHistoryLimit + 1;
+/** The margin lets a few deletions pass without reading the whole history. */
+const INDEXED_ENTRY_COUNT = MIN_LOADED_ENTRIES + 4;
 
 const INDEX_FORMAT: StoredFormat<{ barcodes: string[]; isComplete: boolean }> =
   {

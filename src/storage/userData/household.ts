@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../helpers/unique.helper';
 import { getAvoidTermKey } from '../../helpers/validation.helper';
 import {
   ALLERGENS,
@@ -27,12 +28,10 @@ export function listAvoidTerms(preferences: PreferenceRecord[]): string[] {
       compareText(first.updatedAt, second.updatedAt) ||
       compareText(first.term, second.term),
   );
-  const termsByKey = new Map<string, string>();
-  for (const { term } of records) {
-    const key = getAvoidTermKey(term);
-    if (!termsByKey.has(key)) termsByKey.set(key, term);
-  }
-  return [...termsByKey.values()];
+  return removeDuplicates(
+    records.map(({ term }) => term),
+    getAvoidTermKey,
+  );
 }
 
 function buildMember(

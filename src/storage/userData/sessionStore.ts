@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { createObservable } from '../../helpers/observable.helper';
 import type { KeyValueStorage } from '../../types/device.type';
 import type { Observable } from '../../types/observable.type';
-import { createVersionedStore, type StoredFormat } from '../versionedStore';
+import {
+  createVersionedStore,
+  type StoredFormat,
+  type VersionedStore,
+} from '../versionedStore';
 import { createRedundantStore, type GetStore } from './redundantStore';
 import { commitWrites, type StagedWrite } from './stagedWrite';
 
@@ -48,9 +52,24 @@ export async function loadSessionStore(
   );
   const stored = await store.readMany([SESSION_ID]);
   const session = createObservable(stored.get(SESSION_ID) ?? FIRST_SESSION);
+  const storesByName = new Map<string, VersionedStore<unknown>>();
 
   function getDatasetPrefix(): string {
     return `${USER_DATA_PREFIX}${session.getValue().datasetNumber}/`;
+  }
+
+  function getDatasetStore<Value>(
+    format: StoredFormat<Value>,
+  ): VersionedStore<Value> {
+    const name = getDatasetPrefix() + format.name;
+    // A new store would compile its schema again.
+    if (!storesByName.has(name)) {
+      storesByName.set(
+        name,
+        createVersionedStore(storage, { ...format, name }),
+      );
+    }
+    return storesByName.get(name) as VersionedStore<Value>;
   }
 
   function stageUpdate(changes: Partial<Session>): StagedWrite {
@@ -75,11 +94,7 @@ export async function loadSessionStore(
   return {
     getValue: session.getValue,
     subscribe: session.subscribe,
-    getDatasetStore: format =>
-      createVersionedStore(storage, {
-        ...format,
-        name: getDatasetPrefix() + format.name,
-      }),
+    getDatasetStore,
     stageUpdate,
     removeStaleKeys,
   };
