@@ -2,10 +2,12 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import execa from 'execa';
+import killProcessTree from 'tree-kill';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 const STARTUP_TIMEOUT_MS = 120_000;
+const SHUTDOWN_TIMEOUT_MS = 5_000;
 const POLL_INTERVAL_MS = 100;
 const RETAINED_LINE_COUNT = 30;
 
@@ -19,7 +21,7 @@ export interface Command {
 export interface RunningProcess {
   /** Resolves when the process has ended, to its exit status and last output lines. */
   exited: Promise<string>;
-  /** Sends `signal` and resolves when the process has ended. SIGKILL follows SIGTERM after 5 s. */
+  /** Sends `signal` to the process and its descendants, and SIGKILL after a timeout. */
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -67,11 +69,21 @@ export function startProcess(
     ].join('\n'),
   );
 
+  function sendSignal(signal: NodeJS.Signals): void {
+    const isRunning = child.exitCode === null && child.signalCode === null;
+    if (child.pid && isRunning) killProcessTree(child.pid, signal);
+  }
+
   return {
     exited,
     stop: async (signal = 'SIGTERM') => {
-      child.kill(signal);
+      sendSignal(signal);
+      const timer = setTimeout(
+        () => sendSignal('SIGKILL'),
+        SHUTDOWN_TIMEOUT_MS,
+      );
       await exited;
+      clearTimeout(timer);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createServer } from 'node:net';
 import getPort from 'get-port';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -6,8 +7,15 @@ export function findFreePort(host = LOOPBACK_HOST): Promise<number> {
   return getPort({ host });
 }
 
-export async function isPortFree(host: string, port: number): Promise<boolean> {
-  return (await getPort({ host, port })) === port;
+/** Rejects when `host` is not an address of this machine. */
+export function isPortFree(host: string, port: number): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const server = createServer()
+      .on('error', (error: NodeJS.ErrnoException) =>
+        error.code === 'EADDRINUSE' ? resolve(false) : reject(error),
+      )
+      .listen(port, host, () => server.close(() => resolve(true)));
+  });
 }
 
 /** Returns the URL at which this machine reaches a server that is bound to `host`. */
