@@ -8,6 +8,7 @@ from labelight.labels.extraction.passages import (
     Passage,
     PassageType,
     find_passages,
+    find_trailing_statement,
     is_long_list,
 )
 from labelight.labels.extraction.rows import join_rows
