@@ -1,3 +1,6 @@
+import type { IngredientListStatus } from './evaluation.type';
+import type { ProductKind } from './product.type';
+import type { LexiconEntry, TermCategory } from './term.type';
 import type { TextMatch, TextSpan } from './text.type';
 
 /**
@@ -22,4 +25,49 @@ export interface IngredientList {
   /** The text without markup. Every span refers to it. */
   text: string;
   ingredients: Ingredient[];
+}
+
+/** The punctuation before a word. `conjunction` is a slash, `&` or `+`. */
+export type Boundary =
+  | 'none'
+  | 'conjunction'
+  | 'dash'
+  | 'separator'
+  | 'colon'
+  | 'open'
+  | 'close'
+  | 'sentence';
+
+/** A token, or one part of a compound token, looked up in the lexicon. */
+export interface Word {
+  token: Token;
+  /** `null` for a number or an unknown word. */
+  entry: LexiconEntry | null;
+  /** Whether `entry` comes from a repair of damaged text. */
+  isGuessed: boolean;
+  boundary: Boundary;
+  /** The number of brackets that enclose the word. */
+  depth: number;
+  presence: Presence;
+  /** The value of the `derivative` term that covers the word, such as `flavouring`. */
+  derivative: string | null;
+}
+
+/** Inclusive indexes into `ParsedList.words`. */
+export interface WordRange {
+  first: number;
+  last: number;
+}
+
+export interface TermMatch extends WordRange {
+  category: TermCategory;
+  value: string;
+}
+
+export interface ParsedList extends IngredientList {
+  status: IngredientListStatus;
+  kind: ProductKind;
+  words: Word[];
+  /** Ordered by first word, then longest first. */
+  matches: TermMatch[];
 }

@@ -1,0 +1,44 @@
+import type { ParsedList, WordRange } from '../../types/ingredientList.type';
+import { isNumeric } from '../terms/wordClasses';
+import { findClassScopes } from './findClassScopes';
+import { readAdditiveNumber } from './readAdditiveNumber';
+
+export interface AdditiveMatch extends WordRange {
+  code: string;
+  /** The class under which the label lists the additive. */
+  additiveClass: string | undefined;
+}
+
+/** E100 to E169. E170, calcium carbonate, is listed under many classes. */
+const COLOUR_CODE = /^E1[0-6]\d\D?$/;
+
+/** "Amaranth" and "turmeric" are additives only where the label calls them colours. */
+function fitsClass(code: string, additiveClass: string | undefined): boolean {
+  return COLOUR_CODE.test(code)
+    ? additiveClass === 'colour'
+    : additiveClass !== undefined;
+}
+
+/** The additives that `list` gives by name or number, in label order, negated ones excluded. */
+export function findAdditives(list: ParsedList): AdditiveMatch[] {
+  const classByWord = findClassScopes(list);
+  const additives: AdditiveMatch[] = [];
+
+  for (const { category, value: code, first, last } of list.matches) {
+    if (category !== 'additive' && category !== 'ambiguousAdditive') continue;
+    const additiveClass = classByWord.get(first);
+    if (category === 'additive' || fitsClass(code, additiveClass)) {
+      additives.push({ code, first, last, additiveClass });
+    }
+  }
+  list.words.forEach(({ entry, token }, index) => {
+    if (entry || !isNumeric(token.word)) return;
+    const number = readAdditiveNumber(list, index, classByWord.has(index));
+    if (number)
+      additives.push({ ...number, additiveClass: classByWord.get(index) });
+  });
+
+  return additives
+    .filter(({ first }) => list.words[first]?.presence !== 'negated')
+    .sort((left, right) => left.first - right.first);
+}

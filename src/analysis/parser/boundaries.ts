@@ -1,0 +1,91 @@
+import type {
+  Boundary,
+  Word,
+  WordRange,
+} from '../../types/ingredientList.type';
+import { hasClass, isNumeric } from '../terms/wordClasses';
+
+/** The first pattern that matches the text between two tokens gives its boundary. */
+const BOUNDARY_PATTERNS: readonly { pattern: RegExp; boundary: Boundary }[] = [
+  { pattern: /[.!?](?! ?[,;:)])|\n\n/, boundary: 'sentence' },
+  { pattern: /[,;|•·●▪■◦∙⚫،、，]|\s\*\s/, boundary: 'separator' },
+  { pattern: /[([{]/, boundary: 'open' },
+  { pattern: /[:=]/, boundary: 'colon' },
+  { pattern: /[)\]}]/, boundary: 'close' },
+  { pattern: /\s-|[–—]/, boundary: 'dash' },
+  { pattern: /[/&+]/, boundary: 'conjunction' },
+];
+const LINE_END = /\n|-\s/;
+const MAX_INTEGER_DIGITS = 2;
+
+/** Whether `text` separates its ingredients with line ends instead of commas. */
+export function isLineSeparated(text: string): boolean {
+  const commaCount = text.split(',').length - 1;
+  return commaCount === 0 || 2 * commaCount < text.split('\n').length - 1;
+}
+
+function isDecimalMark(
+  gap: string,
+  previousText: string,
+  text: string,
+): boolean {
+  return (
+    (gap === ',' || gap === '.') &&
+    isNumeric(text) &&
+    isNumeric(previousText) &&
+    previousText.length <= MAX_INTEGER_DIGITS
+  );
+}
+
+/** Classifies `gap`, the characters between `previous` and the token `text`. */
+export function classifyBoundary(
+  gap: string,
+  previous: Word,
+  text: string,
+  splitsLines: boolean,
+): Boundary {
+  if (gap === ' ' || gap === '') return 'none';
+  if (gap === ', ') return 'separator';
+  if (isDecimalMark(gap, previous.token.word, text)) return 'none';
+
+  const isAbbreviated =
+    gap.startsWith('.') && hasClass(previous, '@abbreviation');
+  const punctuation = isAbbreviated ? gap.slice(1) : gap;
+  const rule = BOUNDARY_PATTERNS.find(({ pattern }) =>
+    pattern.test(punctuation),
+  );
+  if (rule) return rule.boundary;
+  return splitsLines && LINE_END.test(gap) ? 'dash' : 'none';
+}
+
+/** The bracket depth after `gap`. A closing bracket without an opening one is ignored. */
+export function getDepthAfter(gap: string, depth: number): number {
+  let result = depth;
+  for (let index = 0; index < gap.length; index++) {
+    const character = gap[index];
+    if (character === '(' || character === '[' || character === '{') result++;
+    else if (
+      result > 0 &&
+      (character === ')' || character === ']' || character === '}')
+    )
+      result--;
+  }
+  return result;
+}
+
+/** Also true past the last word. */
+export function startsIngredient(word: Word | undefined): boolean {
+  return word?.boundary !== 'none' && word?.boundary !== 'conjunction';
+}
+
+/** The range of the words between each pair of separators. */
+export function getIngredientRanges(words: readonly Word[]): WordRange[] {
+  const ranges: WordRange[] = [];
+  let first = 0;
+  for (let last = 0; last < words.length; last++) {
+    if (!startsIngredient(words[last + 1])) continue;
+    ranges.push({ first, last });
+    first = last + 1;
+  }
+  return ranges;
+}

@@ -1,0 +1,22 @@
+import { foldText } from '../../helpers/text.helper';
+
+const NON_ASCII = /[\u0080-\uffff]/g;
+const LIGATURE = /[ßœæ]/g;
+const LIGATURE_LETTERS: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae' };
+
+function foldCharacter(character: string): string {
+  const folded = foldText(character);
+  return folded.length === 1 ? folded : character;
+}
+
+/** Like `foldText`, but an index into the result is also an index into `text`. */
+export function foldCharacters(text: string): string {
+  return text.replace(NON_ASCII, foldCharacter).toLowerCase();
+}
+
+export function expandLigatures(foldedText: string): string {
+  return foldedText.replace(
+    LIGATURE,
+    ligature => LIGATURE_LETTERS[ligature] ?? ligature,
+  );
+}

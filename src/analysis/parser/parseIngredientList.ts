@@ -1,0 +1,95 @@
+import type { IngredientListStatus } from '../../types/evaluation.type';
+import type {
+  Ingredient,
+  ParsedList,
+  TermMatch,
+  Token,
+  Word,
+} from '../../types/ingredientList.type';
+import type { ProductKind } from '../../types/product.type';
+import { MAX_INGREDIENTS_LENGTH } from '../limits';
+import { getTermIndex } from '../terms/termIndex';
+import { startsIngredient } from './boundaries';
+import { cleanText } from './cleanText';
+import { markPresence } from './markPresence';
+import { matchTerms } from './matchTerms';
+import { readWords } from './readWords';
+import { isInciList, isRecognisedList } from './recognizeList';
+import { selectMatches } from './selectMatches';
+
+export interface ParseOptions {
+  /** Detected from the text when omitted. */
+  kind?: ProductKind;
+  /** ISO 639-1 code. It only decides between languages that fit the text equally. */
+  languageHint?: string | null;
+  /** Whether an unknown word is read as a listed word one edit away. Default: true. */
+  allowsEdits?: boolean;
+}
+
+function groupIngredients(text: string, words: readonly Word[]): Ingredient[] {
+  const ingredients: Ingredient[] = [];
+  let tokens: Token[] = [];
+  words.forEach(({ token }, index) => {
+    const nextWord = words[index + 1];
+    if (nextWord?.token === token) return;
+    tokens.push(token);
+    if (!startsIngredient(nextWord)) return;
+    const { start } = tokens[0] ?? token;
+    ingredients.push({
+      start,
+      end: token.end,
+      text: text.slice(start, token.end),
+      tokens,
+    });
+    tokens = [];
+  });
+  return ingredients;
+}
+
+function markDerivatives(
+  words: readonly Word[],
+  matches: readonly TermMatch[],
+): void {
+  for (const { category, value, first, last } of matches) {
+    if (category !== 'derivative') continue;
+    for (const word of words.slice(first, last + 1)) word.derivative = value;
+  }
+}
+
+function getStatus(
+  rawText: string,
+  words: readonly Word[],
+  matches: readonly TermMatch[],
+): IngredientListStatus {
+  if (rawText.length > MAX_INGREDIENTS_LENGTH) return 'too_long';
+  if (rawText.trim() === '') return 'missing';
+  return isRecognisedList(words, matches) ? 'recognised' : 'unrecognised';
+}
+
+/** Reads the first `MAX_INGREDIENTS_LENGTH` characters of `rawText`. Never throws. */
+export function parseIngredientList(
+  rawText: string,
+  options: ParseOptions = {},
+): ParsedList {
+  const { lexicon, trie } = getTermIndex();
+  const { languageHint, allowsEdits = true } = options;
+  const text = cleanText(rawText.slice(0, MAX_INGREDIENTS_LENGTH));
+  const words = readWords(lexicon, text, allowsEdits);
+  const kind = options.kind ?? (isInciList(words) ? 'cosmetic' : 'food');
+  const matches = selectMatches(matchTerms(trie, words), {
+    words,
+    kind,
+    languageHint,
+  });
+  markPresence(words, matches);
+  markDerivatives(words, matches);
+
+  return {
+    text,
+    ingredients: groupIngredients(text, words),
+    status: getStatus(rawText, words, matches),
+    kind,
+    words,
+    matches,
+  };
+}

@@ -1,0 +1,107 @@
+import type { TermMatch, Word } from '../../types/ingredientList.type';
+import type { ProductKind } from '../../types/product.type';
+import type { TermCategory } from '../../types/term.type';
+import { detectLanguageMaskAround, getLanguageBit } from '../terms/languages';
+import { hasClass } from '../terms/wordClasses';
+import type { Candidate } from './matchTerms';
+
+interface ListContext {
+  words: readonly Word[];
+  kind: ProductKind;
+  languageHint?: string | null;
+}
+
+/** Within a group a word belongs to one term: "may contain" hides "contain". */
+const EXCLUSIVE_GROUPS: Partial<Record<TermCategory, string>> = {
+  additive: 'additive',
+  ambiguousAdditive: 'additive',
+  additiveClass: 'additiveClass',
+  statement: 'statement',
+};
+
+function isInOwnLanguage(
+  { first, meaning }: Candidate,
+  { words, languageHint }: ListContext,
+): boolean {
+  if (words[first]?.isGuessed) return false;
+  const languageMask = detectLanguageMaskAround(words, first);
+  const hintedMask = languageMask & getLanguageBit(languageHint);
+  return ((hintedMask || languageMask) & meaning.languageBit) !== 0;
+}
+
+/** An `allergen` exception also cancels the typical and possible forms of its allergen. */
+function cancelsMatch(exception: Candidate, match: Candidate): boolean {
+  return (
+    exception.value === match.value &&
+    (exception.category === match.category || exception.category === 'allergen')
+  );
+}
+
+function applyExceptions(
+  candidates: readonly Candidate[],
+  kind: ProductKind,
+): Candidate[] {
+  const ignoredLanguageBit = kind === 'food' ? getLanguageBit('inci') : 0;
+  const exceptionsByWord = new Map<number, Candidate[]>();
+  for (const candidate of candidates) {
+    const { isException, languageBit } = candidate.meaning;
+    if (!isException || languageBit === ignoredLanguageBit) continue;
+    for (let index = candidate.first; index <= candidate.last; index++) {
+      exceptionsByWord.set(
+        index,
+        [candidate].concat(exceptionsByWord.get(index) ?? []),
+      );
+    }
+  }
+  return candidates.filter(match => {
+    if (match.meaning.isException) return false;
+    for (let index = match.first; index <= match.last; index++) {
+      if (
+        exceptionsByWord
+          .get(index)
+          ?.some(exception => cancelsMatch(exception, match))
+      )
+        return false;
+    }
+    return true;
+  });
+}
+
+function removeOverlaps(
+  matches: readonly TermMatch[],
+  words: readonly Word[],
+): TermMatch[] {
+  const previousByGroup: Record<string, TermMatch> = {};
+  return matches.filter(match => {
+    const exclusiveGroup = EXCLUSIVE_GROUPS[match.category];
+    const group = exclusiveGroup ?? match.category;
+    const previous = previousByGroup[group];
+    if (previous && match.first <= previous.last) {
+      if (match.value === previous.value && match.last <= previous.last)
+        return false;
+      // "Carbonates de sodium et d'ammonium" names two additives.
+      const sharesWords =
+        match.first === previous.first &&
+        (match.last === previous.last ||
+          hasClass(words[match.last + 1], '@and'));
+      if (exclusiveGroup) return sharesWords;
+    }
+    previousByGroup[group] = match;
+    return true;
+  });
+}
+
+/** Drops homographs of other languages, exceptions, duplicates and hidden terms. */
+export function selectMatches(
+  candidates: readonly Candidate[],
+  context: ListContext,
+): TermMatch[] {
+  const applicable = candidates.filter(
+    candidate =>
+      !candidate.meaning.isHomograph || isInOwnLanguage(candidate, context),
+  );
+  return removeOverlaps(
+    applyExceptions(applicable, context.kind),
+    context.words,
+  );
+}

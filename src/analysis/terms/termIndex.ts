@@ -1,0 +1,126 @@
+import { LANGUAGE_TERMS } from '../../data/terms';
+import { foldText } from '../../helpers/text.helper';
+import type {
+  LanguageTerms,
+  TermCategory,
+  TermLines,
+  TermMeaning,
+} from '../../types/term.type';
+import { expandLigatures } from '../parser/foldCharacters';
+import { getLanguageBit } from './languages';
+import {
+  addEnding,
+  addWord,
+  completeLexicon,
+  createLexicon,
+  type Lexicon,
+} from './lexicon';
+import {
+  createTrieNode,
+  insertPattern,
+  parsePattern,
+  type TrieNode,
+} from './termTrie';
+
+export interface TermIndex {
+  lexicon: Lexicon;
+  trie: TrieNode;
+}
+
+const PATTERN_SYMBOLS = '@*()';
+const INGREDIENT_CLASSES = ['@term', '@food', '@descriptor'];
+
+let termIndex: TermIndex | null = null;
+
+export function splitTermLines(lines: TermLines): string[] {
+  if (lines.length === 0) return [];
+  return expandLigatures(foldText(lines.join(', '))).split(', ');
+}
+
+/** The ingredient words of a partial language count against the recognition of a list. */
+function resolveWordClass(wordClass: string, language: LanguageTerms): string {
+  return language.isPartial && INGREDIENT_CLASSES.includes(wordClass)
+    ? '@foreign'
+    : wordClass;
+}
+
+function addTerm(
+  index: TermIndex,
+  pattern: string,
+  meaning: TermMeaning,
+  termClass: string,
+): void {
+  const elements = parsePattern(pattern);
+  const namesIngredient =
+    !meaning.isException && meaning.category !== 'statement';
+  insertPattern(index.trie, elements, meaning);
+  for (const { alternatives } of elements) {
+    for (const key of alternatives) {
+      if (PATTERN_SYMBOLS.includes(key.charAt(0))) continue;
+      addWord(
+        index.lexicon,
+        key,
+        meaning.languageBit,
+        namesIngredient ? termClass : undefined,
+      );
+    }
+  }
+}
+
+function addTermTable(
+  index: TermIndex,
+  language: LanguageTerms,
+  tableName: 'terms' | 'exceptions',
+): void {
+  const languageBit = getLanguageBit(language.code);
+  const termClass = resolveWordClass('@term', language);
+  const homographs = new Set(splitTermLines(language.homographs));
+  for (const [category, table] of Object.entries(language[tableName])) {
+    for (const [value, lines] of Object.entries(table)) {
+      for (const pattern of splitTermLines(lines)) {
+        addTerm(
+          index,
+          pattern,
+          {
+            category: category as TermCategory,
+            value,
+            languageBit,
+            isException: tableName === 'exceptions',
+            isHomograph: homographs.has(pattern),
+          },
+          termClass,
+        );
+      }
+    }
+  }
+}
+
+function addVocabulary(lexicon: Lexicon, language: LanguageTerms): void {
+  const languageBit = getLanguageBit(language.code);
+  if (language.formsCompounds) lexicon.compoundLanguageMask |= languageBit;
+  for (const [inflected, base] of Object.entries(language.endings)) {
+    addEnding(lexicon, { inflected, base, languageBit });
+  }
+  for (const [name, lines] of Object.entries(language.wordClasses)) {
+    const wordClass = resolveWordClass(`@${name}`, language);
+    for (const word of splitTermLines(lines)) {
+      addWord(lexicon, word, languageBit, wordClass);
+    }
+  }
+}
+
+function buildTermIndex(): TermIndex {
+  const index = { lexicon: createLexicon(), trie: createTrieNode() };
+  for (const language of LANGUAGE_TERMS) {
+    addVocabulary(index.lexicon, language);
+    addTermTable(index, language, 'terms');
+    addTermTable(index, language, 'exceptions');
+  }
+  completeLexicon(index.lexicon);
+  return index;
+}
+
+/** Builds the index on the first call. */
+export function getTermIndex(): TermIndex {
+  return (termIndex ??= buildTermIndex());
+}

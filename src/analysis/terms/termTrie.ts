@@ -1,0 +1,54 @@
+import type { TermMeaning } from '../../types/term.type';
+
+/** An edge is a word, an `@class`, the wildcard `*` or a bracket. */
+export interface TrieNode {
+  children: Map<string, TrieNode> | null;
+  meanings: TermMeaning[] | null;
+}
+
+export interface PatternElement {
+  alternatives: string[];
+  isOptional: boolean;
+}
+
+export function createTrieNode(): TrieNode {
+  return { children: null, meanings: null };
+}
+
+/** Parses a pattern such as `lait|creme @of? coco`. */
+export function parsePattern(pattern: string): PatternElement[] {
+  return pattern.split(' ').map(element => {
+    const isOptional = element.endsWith('?');
+    const alternatives = (isOptional ? element.slice(0, -1) : element).split(
+      '|',
+    );
+    return { alternatives, isOptional };
+  });
+}
+
+function ensureChild(node: TrieNode, key: string): TrieNode {
+  node.children ??= new Map();
+  let child = node.children.get(key);
+  if (!child) {
+    child = createTrieNode();
+    node.children.set(key, child);
+  }
+  return child;
+}
+
+export function insertPattern(
+  node: TrieNode,
+  elements: readonly PatternElement[],
+  meaning: TermMeaning,
+  index = 0,
+): void {
+  const element = elements[index];
+  if (!element) {
+    (node.meanings ??= []).push(meaning);
+    return;
+  }
+  if (element.isOptional) insertPattern(node, elements, meaning, index + 1);
+  for (const key of element.alternatives) {
+    insertPattern(ensureChild(node, key), elements, meaning, index + 1);
+  }
+}
