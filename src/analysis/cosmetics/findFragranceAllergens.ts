@@ -1,0 +1,8 @@
+import type { IngredientList } from '../../types/ingredientList.type';
+import type { TextMatch } from '../../types/text.type';
+import { findRuleMatches } from './findRuleMatches';
+
+/** The fragrance allergens that Regulation (EC) No 1223/2009 makes declarable or prohibits. */
+export function findFragranceAllergens(list: IngredientList): TextMatch[] {
+  return findRuleMatches(list, 'fragrance_allergens');
+}
