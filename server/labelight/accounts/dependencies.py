@@ -30,6 +30,8 @@ async def authenticate_request(
     session: AsyncSession, settings: ApiSettings, claims: TokenClaims
 ) -> AuthenticatedUser:
     """Load the token's owner and count the request. No database connection stays checked out."""
+    # The two statements need no transaction, and omitting it saves two round trips per request.
+    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     user = await load_token_owner(session, claims)
     limit = RateLimit(
         "requests_per_user", settings.requests_per_user_per_minute, timedelta(minutes=1)
