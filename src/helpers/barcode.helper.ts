@@ -1,11 +1,6 @@
 import type { BarcodeRead } from '../types/device.type';
 import type { Barcode } from '../types/lookup.type';
-import {
-  compressToUpcE,
-  expandUpcE,
-  hasValidCheckDigit,
-  normalizeGtin,
-} from './gtin.helper';
+import { expandUpcE, hasValidCheckDigit, normalizeGtin } from './gtin.helper';
 
 export type TypedBarcodeError = 'characters' | 'length' | 'check_digit';
 
@@ -51,16 +46,6 @@ export function parseBarcodeRead({
 /** Whether the normalised `code` means different products in different shops. */
 export function isStoreInternalCode(code: string): boolean {
   return STORE_INTERNAL_CODE.test(code);
-}
-
-/**
- * Converts a database record's code to the key that a scan of the product gives.
- * A UPC-E code is expanded only if a lookup can derive `recordCode` from the key again.
- */
-export function getProductKey(recordCode: string): string {
-  const code = normalizeGtin(recordCode);
-  const upcE = code.startsWith('0') ? parseUpcE(code) : null;
-  return upcE && compressToUpcE(upcE.code) === code ? upcE.code : code;
 }
 
 function parseGtin(digits: string): Barcode | null {

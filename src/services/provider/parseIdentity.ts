@@ -1,4 +1,4 @@
-import { getProductKey } from '../../helpers/barcode.helper';
+import { normalizeGtin } from '../../helpers/gtin.helper';
 import { foldText } from '../../helpers/text.helper';
 import { removeDuplicates } from '../../helpers/unique.helper';
 import type { Language } from '../../types/locale.type';
@@ -7,7 +7,10 @@ import type { IdentityRecord } from './providerRecord';
 
 const TAG_LANGUAGE_PREFIX = /^[a-z]{2}:/;
 
-/** `barcode` is empty when the record has no code. */
+/**
+ * `barcode` is empty when the record has no code. Eight digits are not expanded as UPC-E,
+ * because a record does not tell UPC-E from EAN-8 and the expansion could be another product.
+ */
 export function parseIdentity(
   record: IdentityRecord,
   language: Language,
@@ -16,7 +19,7 @@ export function parseIdentity(
     brand.replace(TAG_LANGUAGE_PREFIX, ''),
   );
   return {
-    barcode: record.code ? getProductKey(record.code) : '',
+    barcode: record.code ? normalizeGtin(record.code) : '',
     name:
       record[`product_name_${language}`] ??
       record.product_name ??
