@@ -4,6 +4,8 @@ import { createVersionedStore, type StoredFormat } from './versionedStore';
 
 /** Android cannot read a row above 2 MB, and a UTF-16 unit takes up to 3 bytes. */
 export const MAX_ENTRY_LENGTH = 600_000;
+/** `getPinnedIds` can be slow, so eviction waits until the screen has rendered. */
+const EVICTION_DELAY_MS = 3000;
 
 export interface BoundedCache<Value> {
   /** Resolves to `null` when the entry is absent, corrupt or unreadable. */
@@ -37,12 +39,37 @@ export function createBoundedCache<Value>(
     schema: z.array(z.string()),
   });
   const unsavedValues = new Map<string, Value>();
+  const overfullBuckets = new Set<string>();
   let writeQueue = Promise.resolve();
 
-  async function selectEvictedIds(bucketIds: string[]): Promise<string[]> {
-    if (bucketIds.length <= bucketSize) return [];
+  /** Ignores a failure of `write`, which costs only another request or a later eviction. */
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    writeQueue = writeQueue.then(write).catch(() => undefined);
+    return writeQueue;
+  }
+
+  async function evictEntries(): Promise<void> {
+    const buckets = [...overfullBuckets];
+    overfullBuckets.clear();
     const pinnedIds = await getPinnedIds?.();
-    return bucketIds.filter(id => !pinnedIds?.has(id)).slice(bucketSize);
+    for (const [bucket, ids] of await bucketIndexes.readMany(buckets)) {
+      const evictedIds = ids
+        .filter(id => !pinnedIds?.has(id))
+        .slice(bucketSize);
+      // Removal comes first, so that termination leaves no entry outside an index.
+      await entries.removeMany(evictedIds);
+      await bucketIndexes.writeOne(
+        bucket,
+        ids.filter(id => !evictedIds.includes(id)),
+      );
+    }
+  }
+
+  function scheduleEviction(bucket: string): void {
+    if (overfullBuckets.size === 0) {
+      setTimeout(() => enqueueWrite(evictEntries), EVICTION_DELAY_MS);
+    }
+    overfullBuckets.add(bucket);
   }
 
   async function saveEntry(id: string, value: Value): Promise<void> {
@@ -51,29 +78,19 @@ export function createBoundedCache<Value>(
 
     const bucket = String(hashId(id) % bucketCount);
     const storedIds = (await bucketIndexes.readOne(bucket)) ?? [];
-    const bucketIds = [...new Set([id, ...storedIds])];
-    const evictedIds = await selectEvictedIds(bucketIds);
-    // Removal comes first, so that termination leaves no entry outside an index.
-    if (evictedIds.length > 0) await entries.removeMany(evictedIds);
-
-    const keptIds = bucketIds.filter(keptId => !evictedIds.includes(keptId));
-    const [indexKey, indexJson] = bucketIndexes.encodeEntry(bucket, keptIds);
+    const ids = [...new Set([id, ...storedIds])];
+    const [indexKey, indexJson] = bucketIndexes.encodeEntry(bucket, ids);
     await storage.setMany({ [entryKey]: entryJson, [indexKey]: indexJson });
+    if (ids.length > bucketSize) scheduleEviction(bucket);
   }
 
   return {
     readEntry: async id =>
       unsavedValues.get(id) ?? entries.readOne(id).catch(() => null),
-    writeEntry: (id, value) => {
+    writeEntry: async (id, value) => {
       unsavedValues.set(id, value);
-      writeQueue = writeQueue
-        .then(() => saveEntry(id, value))
-        // A lost entry costs only another request.
-        .catch(() => undefined)
-        .then(() => {
-          if (unsavedValues.get(id) === value) unsavedValues.delete(id);
-        });
-      return writeQueue;
+      await enqueueWrite(() => saveEntry(id, value));
+      if (unsavedValues.get(id) === value) unsavedValues.delete(id);
     },
   };
 }
