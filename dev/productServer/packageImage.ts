@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import type { RequestHandler } from 'express';
 import type { JsonObject } from '../readJsonLines';
@@ -8,8 +7,18 @@ import { getTags, type Catalog } from './catalog';
 import { selectPackageShape } from './packageShapes';
 
 const IMAGE_SIZES = [200, 400];
-const HUES = [4, 18, 32, 44, 96, 150, 178, 204, 222, 268, 338];
-const FONT_FILE = join(__dirname, '../../assets/fonts/Literata-Bold.ttf');
+const HUES_BY_KEYWORD: [keywords: RegExp, hue: number][] = [
+  [/cocoa|chocolate|coffee/, 18],
+  [/tomato|ketchup|colas|meats|berr/, 2],
+  [/peanut|biscuit|bread|cereals|noodle/, 32],
+  [/mustard|butter|cheese|juice|honey/, 42],
+  [/water|dairies|seafood/, 206],
+  [/vegetable|fruit|tea/, 140],
+];
+const HUE_VARIATION = 12;
+const CLOSURE_COLORS = ['#43302b', '#2f5d50', '#8c2f2b', '#2c4468', '#3b3f46'];
+const FONT_FILE =
+  require.resolve('@expo-google-fonts/literata/700Bold/Literata_700Bold.ttf');
 const MAX_FONT_SIZE = 18;
 const GLYPH_WIDTH_EM = 0.66;
 /** Letters only, so that the match needs no XML escaping. */
@@ -39,16 +48,35 @@ export function createImageHandler({ databases }: Catalog): RequestHandler {
   };
 }
 
-/** The categories and name select the shape, and the barcode selects the colour. */
+/** The barcode varies the hue within a category, and selects it for other products. */
+function selectHue(productText: string, barcodeHash: number): number {
+  const match = HUES_BY_KEYWORD.find(([keywords]) =>
+    keywords.test(productText),
+  );
+  return match ? match[1] + (barcodeHash % HUE_VARIATION) : barcodeHash % 360;
+}
+
 function drawPackage(record: JsonObject, isCosmetic: boolean): string {
+  const productText = [
+    ...getTags(record, 'categories_tags'),
+    record.product_name,
+  ]
+    .join(' ')
+    .toLowerCase();
   const { body, closure, labelCenterY, labelWidth } = selectPackageShape(
-    [...getTags(record, 'categories_tags'), record.product_name].join(' '),
+    productText,
     isCosmetic,
   );
-  const hash = createHash('sha256').update(String(record.code)).digest();
-  const hue = HUES[hash.readUInt8() % HUES.length];
+  const barcodeHash = createHash('sha256')
+    .update(String(record.code))
+    .digest()
+    .readUInt16BE();
+  const closureColor = CLOSURE_COLORS[barcodeHash % CLOSURE_COLORS.length];
+  const hue = selectHue(productText, barcodeHash);
+  // At equal saturation, green, blue and purple look brighter than red to yellow.
+  const saturation = hue < 60 ? 62 : 38;
   const getColor = (lightness: number): string =>
-    `hsl(${hue}, ${isCosmetic ? 42 : 62}%, ${lightness}%)`;
+    `hsl(${hue}, ${saturation}%, ${lightness}%)`;
 
   const word =
     LABEL_WORD.exec([record.product_name, record.brands].join(' '))?.[0] ?? '';
@@ -70,7 +98,7 @@ function drawPackage(record: JsonObject, isCosmetic: boolean): string {
     <rect width="200" height="200" fill="${getColor(94)}"/>
     <circle cx="100" cy="102" r="82" fill="${getColor(88)}"/>
     <ellipse cx="100" cy="183" rx="${labelWidth * 0.74}" ry="5" opacity="0.14"/>
-    <path d="${body}" fill="${getColor(isCosmetic ? 64 : 50)}"/>
+    <path d="${body}" fill="${getColor(isCosmetic ? 62 : 46)}"/>
     <g clip-path="url(#body)">
       <g transform="translate(100 ${labelCenterY})" fill="${getColor(26)}">
         <path d="M-70 -34Q0 -22 70 -34V26Q0 38 -70 26Z" fill="#fffaf0"/>
@@ -81,7 +109,7 @@ function drawPackage(record: JsonObject, isCosmetic: boolean): string {
       </g>
     </g>
     <path d="${body}" fill="url(#shading)"/>
-    <path d="${closure}" fill="${getColor(28)}"/>
+    <path d="${closure}" fill="${closureColor}"/>
     <path d="${closure}" fill="url(#shading)"/>
   </svg>`;
 }

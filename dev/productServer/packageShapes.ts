@@ -1,6 +1,6 @@
 /** SVG paths on a 200 × 200 canvas. Each package stands on y = 182, centred on x = 100. */
 export interface PackageShape {
-  /** Matches the categories and names of products that are sold in this package. */
+  /** Matches the lower-case categories and names of products that are sold in this package. */
   keywords: RegExp;
   body: string;
   /** The lid, cap or seal. */
@@ -91,7 +91,7 @@ export function selectPackageShape(
   isCosmetic: boolean,
 ): PackageShape {
   const shape = SHAPES_BY_PRIORITY.find(({ keywords }) =>
-    keywords.test(productText.toLowerCase()),
+    keywords.test(productText),
   );
   return shape ?? (isCosmetic ? TUBE : BOX);
 }

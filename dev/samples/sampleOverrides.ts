@@ -2,7 +2,7 @@ import type { JsonObject } from '../readJsonLines';
 import type { SampleName } from './sampleBarcodes';
 
 /** As a record's `image_url`, makes the local server's image URL answer 404. */
-export const BROKEN_IMAGE_URL = 'broken';
+export const BROKEN_IMAGE_URL = 'https://example.invalid/broken.png';
 
 const SOLD_IN_SPAIN_AND_UNITED_STATES = {
   countries_tags: ['en:spain', 'en:united-states'],
