@@ -13,7 +13,11 @@ from labelight.settings import WorkerSettings
 
 def create_celery_app(settings: WorkerSettings, *, receipt_verifier: ReceiptVerifier) -> Celery:
     app = Celery("labelight", broker=settings.celery_broker_url)
-    app.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+    app.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
+    )
 
     @app.task(name="delete_expired_credentials", shared=False)
     def delete_expired_credentials() -> None:
