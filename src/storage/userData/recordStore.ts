@@ -1,7 +1,7 @@
 import { createObservable } from '../../helpers/observable.helper';
 import type { Observable } from '../../types/observable.type';
 import type { StoredFormat } from '../versionedStore';
-import type { GetStore } from './redundantStore';
+import type { SessionStore } from './sessionStore';
 import type { StagedWrite } from './stagedWrite';
 import {
   filterByType,
@@ -23,7 +23,7 @@ const RECORD_FORMAT: StoredFormat<UserRecord> = {
 const READ_CHUNK_SIZE = 500;
 
 export interface RecordStore {
-  /** The ids that `readAll` could not read. Sync downloads them again. */
+  /** The ids that `readLive` or `readAll` could not decode. Sync downloads them again. */
   corruptIds: Observable<string[]>;
   /** Resolves to the stored versions by record id, tombstones included. */
   readVersions(keys: readonly RecordKey[]): Promise<Map<string, UserRecord>>;
@@ -37,26 +37,36 @@ export interface RecordStore {
   removeCorruptRecords(): Promise<void>;
 }
 
-export function createRecordStore(getStore: GetStore): RecordStore {
+export function createRecordStore(session: SessionStore): RecordStore {
+  const getStore = () => session.getDatasetStore(RECORD_FORMAT);
   const corruptIds = createObservable<string[]>([]);
 
+  function addCorruptIds(ids: string[]): void {
+    if (ids.length > 0) corruptIds.setValue([...corruptIds.getValue(), ...ids]);
+  }
+
+  async function readRecord(id: string): Promise<UserRecord | null> {
+    const record = await getStore().readOne(id);
+    if (!record && (await session.hasDatasetKey(RECORD_FORMAT, id))) {
+      addCorruptIds([id]);
+    }
+    return record;
+  }
+
   async function readLiveRecords(ids: string[]): Promise<UserRecord[]> {
-    const store = getStore(RECORD_FORMAT);
+    const store = getStore();
     const records: UserRecord[] = [];
     for (let start = 0; start < ids.length; start += READ_CHUNK_SIZE) {
       const chunkIds = ids.slice(start, start + READ_CHUNK_SIZE);
       const chunk = await store.readMany(chunkIds);
       records.push(...chunk.values());
-      if (chunk.size < chunkIds.length) {
-        const unreadableIds = chunkIds.filter(id => !chunk.has(id));
-        corruptIds.setValue([...corruptIds.getValue(), ...unreadableIds]);
-      }
+      addCorruptIds(chunkIds.filter(id => !chunk.has(id)));
     }
     return records.filter(isLive);
   }
 
   function encodeRecords(records: readonly UserRecord[]): [string, string][] {
-    const store = getStore(RECORD_FORMAT);
+    const store = getStore();
     return records.map(record =>
       store.encodeEntry(getRecordId(record), record),
     );
@@ -65,18 +75,16 @@ export function createRecordStore(getStore: GetStore): RecordStore {
   return {
     corruptIds,
     readVersions: async keys =>
-      keys.length > 0
-        ? getStore(RECORD_FORMAT).readMany(keys.map(getRecordId))
-        : new Map(),
+      keys.length > 0 ? getStore().readMany(keys.map(getRecordId)) : new Map(),
     async readLive<Key extends RecordKey>(key: Key) {
-      const record = await getStore(RECORD_FORMAT).readOne(getRecordId(key));
+      const record = await readRecord(getRecordId(key));
       return record && isLive(record)
         ? (record as RecordOf<Key['type']>)
         : null;
     },
     async readAll(...types) {
       const prefixes = types.map(type => `${type}/`);
-      const ids = (await getStore(RECORD_FORMAT).listIds()).filter(id =>
+      const ids = (await getStore().listIds()).filter(id =>
         prefixes.some(prefix => id.startsWith(prefix)),
       );
       return filterByType(await readLiveRecords(ids), ...types);
@@ -87,12 +95,11 @@ export function createRecordStore(getStore: GetStore): RecordStore {
       return {
         // An atomic write cannot remove a key, but an empty value reads as absent.
         entries: encodeRecords(records).map(([key]) => [key, '']),
-        cleanUp: () =>
-          getStore(RECORD_FORMAT).removeMany(records.map(getRecordId)),
+        cleanUp: () => getStore().removeMany(records.map(getRecordId)),
       };
     },
     async removeCorruptRecords() {
-      const store = getStore(RECORD_FORMAT);
+      const store = getStore();
       const ids = corruptIds.getValue();
       const rewritten = await store.readMany(ids);
       await store.removeMany(ids.filter(id => !rewritten.has(id)));

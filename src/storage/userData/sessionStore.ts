@@ -39,6 +39,8 @@ const FIRST_SESSION: Session = {
 export interface SessionStore extends Observable<Session> {
   /** Returns a store in the current dataset. Do not keep it: the dataset can change. */
   getDatasetStore: GetStore;
+  /** Also true for a corrupt value, which a store reads as absent. */
+  hasDatasetKey(format: StoredFormat<unknown>, id: string): Promise<boolean>;
   stageUpdate(changes: Partial<Session>): StagedWrite;
   removeStaleKeys(): Promise<void>;
 }
@@ -95,6 +97,10 @@ export async function loadSessionStore(
     getValue: session.getValue,
     subscribe: session.subscribe,
     getDatasetStore,
+    async hasDatasetKey({ name }, id) {
+      const key = `${getDatasetPrefix()}${name}/${id}`;
+      return Boolean((await storage.getMany([key]))[key]);
+    },
     stageUpdate,
     removeStaleKeys,
   };

@@ -56,7 +56,7 @@ export async function openUserDatabase(
 ): Promise<UserDatabase> {
   const session = await loadSessionStore(storage);
   const getStore = session.getDatasetStore;
-  const records = createRecordStore(getStore);
+  const records = createRecordStore(session);
   const queue = createMutationQueue(getStore);
   const progress = createSyncProgressStore(getStore);
   const indexes: RecordIndex[] = [];
