@@ -1,0 +1,82 @@
+import {
+  createDevice,
+  launchApp,
+  launchSignedIn,
+  syncInOrder,
+  type Phone,
+} from '../../support/userData/phone';
+import {
+  listDisplayedData,
+  SAMPLE_DATA,
+  saveSampleData,
+} from '../../support/userData/sampleData';
+
+/** Resolves to one restarted phone for each stored key, with the value of that key corrupt. */
+async function corruptEachKey(preparePhone: () => Promise<Phone>) {
+  const keyCount = (await preparePhone()).storage.entries.size;
+  return Promise.all(
+    Array.from({ length: keyCount }, async (_, index) => {
+      const phone = await preparePhone();
+      const key = [...phone.storage.entries.keys()][index] as string;
+      phone.storage.corruptValue(key);
+      return { key, phone: await launchApp(phone) };
+    }),
+  );
+}
+
+const prepareLocalPhone = () => launchApp().then(saveSampleData);
+const prepareUnsyncedPhone = () => launchSignedIn().then(saveSampleData);
+
+async function prepareSyncedPhone() {
+  const phone = await prepareUnsyncedPhone();
+  await phone.sync.syncNow();
+  return phone;
+}
+
+test('without an account, a corrupt value loses at most the product record under its key', async () => {
+  for (const { key, phone } of await corruptEachKey(prepareLocalPhone)) {
+    const lostBarcode = /\/(\d{8})$/.exec(key)?.[1];
+    const expected = SAMPLE_DATA.filter(
+      line => !line.endsWith(` ${lostBarcode}`),
+    );
+    expect([key, await listDisplayedData(phone)]).toEqual([key, expected]);
+  }
+});
+
+test('with an account, sync restores any corrupt value', async () => {
+  for (const { key, phone } of await corruptEachKey(prepareSyncedPhone)) {
+    await listDisplayedData(phone);
+    await phone.sync.syncNow();
+    expect([key, await listDisplayedData(phone)]).toEqual([key, SAMPLE_DATA]);
+  }
+});
+
+test('every unsent edit reaches another phone, whichever value is corrupt', async () => {
+  for (const { key, phone } of await corruptEachKey(prepareUnsyncedPhone)) {
+    const other = await launchSignedIn(createDevice(phone.server));
+    await syncInOrder(phone, other);
+    expect([key, await listDisplayedData(other)]).toEqual([key, SAMPLE_DATA]);
+  }
+});
+
+test.each([
+  ['/record/allergen/', '/mirror/profile'],
+  ['/mirror/profile', '/record/allergen/'],
+])(
+  '%s is repaired at start-up, so an allergen also survives corruption of %s',
+  async (firstKey, secondKey) => {
+    const phone = await prepareLocalPhone();
+    phone.storage.corruptValue(firstKey);
+    await launchApp(phone);
+    phone.storage.corruptValue(secondKey);
+    expect((await launchApp(phone)).getOwner().allergens).toEqual(['milk']);
+  },
+);
+
+test('the app starts with all its data when repairs cannot be written', async () => {
+  const phone = await prepareLocalPhone();
+  phone.storage.corruptValue('/mirror/profile');
+  phone.storage.corruptValue('/historyIndex/');
+  phone.storage.isWriteFailing = true;
+  expect(await listDisplayedData(await launchApp(phone))).toEqual(SAMPLE_DATA);
+});
