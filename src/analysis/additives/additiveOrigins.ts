@@ -17,3 +17,8 @@ export function getAdditiveAllergen(code: string): Allergen | undefined {
 export function getAdditiveOrigin(code: string): string | undefined {
   return findKey(additiveOrigins.origins, code);
 }
+
+/** Whether the substance is also used to fortify food. */
+export function isNutrientSource(code: string): boolean {
+  return additiveOrigins.nutrientSources.includes(code);
+}

@@ -1,5 +1,6 @@
 import type { ParsedList, WordRange } from '../../types/ingredientList.type';
 import { isNumeric } from '../terms/wordClasses';
+import { isNutrientSource } from './additiveOrigins';
 import { findClassScopes } from './findClassScopes';
 import { readAdditiveNumber } from './readAdditiveNumber';
 
@@ -27,15 +28,19 @@ export function findAdditives(list: ParsedList): AdditiveMatch[] {
   for (const { category, value: code, first, last } of list.matches) {
     if (category !== 'additive' && category !== 'ambiguousAdditive') continue;
     const additiveClass = classByWord.get(first);
+    // Ascorbic acid and calcium phosphate are also added as a vitamin and a mineral.
+    if (additiveClass === 'nutrient' && isNutrientSource(code)) continue;
     if (category === 'additive' || fitsClass(code, additiveClass)) {
       additives.push({ code, first, last, additiveClass });
     }
   }
   list.words.forEach(({ entry, token }, index) => {
     if (entry || !isNumeric(token.word)) return;
-    const number = readAdditiveNumber(list, index, classByWord.has(index));
-    if (number)
-      additives.push({ ...number, additiveClass: classByWord.get(index) });
+    const additiveClass = classByWord.get(index);
+    const isInClassScope =
+      additiveClass !== undefined && additiveClass !== 'nutrient';
+    const number = readAdditiveNumber(list, index, isInClassScope);
+    if (number) additives.push({ ...number, additiveClass });
   });
 
   return additives

@@ -65,11 +65,11 @@ function addNameAlerts(
 ): void {
   for (const match of allergens) {
     const finding = findings[match.allergen];
-    // The list says what a "cracker" or a "cream" is made of.
-    if (
-      finding.evidence.length > 0 ||
-      (hasRecognisedList && match.basis === 'recipe')
-    )
+    // The list says what a "cracker" or a cosmetic "milk" is made of.
+    const namesProductType =
+      match.basis === 'recipe' ||
+      (list.kind === 'cosmetic' && match.allergen === 'milk');
+    if (finding.evidence.length > 0 || (hasRecognisedList && namesProductType))
       continue;
     addAlert(
       finding,

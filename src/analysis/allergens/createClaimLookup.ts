@@ -5,8 +5,7 @@ import type {
   WordRange,
 } from '../../types/ingredientList.type';
 import { startsIngredient } from '../parser/boundaries';
-import { isIngredientWord } from '../parser/recognizeList';
-import { hasClass, isLinkWord } from '../terms/wordClasses';
+import { hasClass, isNameWord } from '../terms/wordClasses';
 
 const MAX_NAME_LENGTH = 6;
 
@@ -20,23 +19,13 @@ function findIngredientRange(words: readonly Word[], index: number): WordRange {
   return { first, last };
 }
 
-function namesFood(word: Word): boolean {
-  return (
-    word.presence === 'listed' &&
-    isIngredientWord(word) &&
-    !isLinkWord(word) &&
-    !hasClass(word, '@filler') &&
-    !hasClass(word, '@and')
-  );
-}
-
 /** The words that the claim at `index` is about; `null` when it is about the whole product. */
 function findClaimSubject(
   words: readonly Word[],
   index: number,
 ): WordRange | null {
   const range = findIngredientRange(words, index);
-  if (words.slice(range.first, range.last + 1).some(namesFood)) return range;
+  if (words.slice(range.first, range.last + 1).some(isNameWord)) return range;
   return words[range.first]?.boundary === 'open'
     ? findIngredientRange(words, range.first - 1)
     : null;

@@ -1,6 +1,5 @@
-import { isContentWord } from '../parser/recognizeList';
 import { readText } from '../readText';
-import { isFoodWord } from '../terms/wordClasses';
+import { isContentWord, isFoodWord } from '../terms/wordClasses';
 import { createSearchText } from './findLiteralMatches';
 
 export interface AvoidTerm {

@@ -1,9 +1,8 @@
 import type { ParsedList, TermMatch } from '../../types/ingredientList.type';
 import type { NovaGroup } from '../../types/product.type';
-import { getIngredientRanges } from '../parser/boundaries';
-import { isContentWord } from '../parser/recognizeList';
+import { startsIngredient } from '../parser/boundaries';
 import type { TextReading } from '../readText';
-import { isFoodWord } from '../terms/wordClasses';
+import { hasClass, isContentWord, isFoodWord } from '../terms/wordClasses';
 import {
   findMarkerMatches,
   getAdditiveGroup,
@@ -35,19 +34,26 @@ function hasOnlyCulinaryIngredients(
       .map(match => match.first),
   );
   let hasCulinaryIngredient = false;
-  for (const { first, last } of getIngredientRanges(words)) {
-    let isCulinary = false;
-    let isFood = false;
-    for (let index = first; index <= last; index++) {
-      const word = words[index];
-      if (word?.presence !== 'listed' || word.depth > 0) continue;
+  let isCulinary = false;
+  let isFood = false;
+  const hasOtherFood = words.some((word, index) => {
+    if (word.depth === 0 && word.presence === 'listed') {
       isCulinary ||= culinaryIndexes.has(index);
-      isFood ||= foodIndexes.has(index) || isFoodWord(word);
+      isFood ||=
+        foodIndexes.has(index) ||
+        isFoodWord(word) ||
+        (!word.entry && isContentWord(word));
     }
-    if (isFood && !isCulinary) return false;
+    const nextWord = words[index + 1];
+    if (!startsIngredient(nextWord) && !hasClass(nextWord, '@and'))
+      return false;
+    const isOtherFood = isFood && !isCulinary;
     hasCulinaryIngredient ||= isCulinary;
-  }
-  return hasCulinaryIngredient;
+    isCulinary = false;
+    isFood = false;
+    return isOtherFood;
+  });
+  return hasCulinaryIngredient && !hasOtherFood;
 }
 
 function isWellKnown({ words }: ParsedList): boolean {

@@ -33,6 +33,7 @@ export function explainNovaGroup(
   reading: TextReading,
   additiveCodes: readonly string[],
 ): NovaReason[] {
+  if (group < 3) return [];
   const reasons = new Map<string, NovaReason>();
   function addReason(name: LocalizedText): NovaReason {
     const reason = reasons.get(name.en) ?? { name, additiveCodes: [] };

@@ -17,8 +17,9 @@ export function isCulinaryMarker(markerId: string): boolean {
   return novaData.culinaryMarkers.includes(markerId);
 }
 
-/** Additives that change taste, colour or texture give group 4; the others give 3. */
-export function getAdditiveGroup(code: string): 3 | 4 {
+/** Additives that change taste, colour or texture give group 4, and most others give 3. */
+export function getAdditiveGroup(code: string): 1 | 3 | 4 {
+  if (novaData.group1Additives.includes(code)) return 1;
   const number = parseInt(code.slice(1).replace('xx', '00'), 10);
   return novaData.group4AdditiveRanges.some(
     ({ min, max }) => number >= min && number <= max,

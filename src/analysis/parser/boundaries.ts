@@ -1,8 +1,4 @@
-import type {
-  Boundary,
-  Word,
-  WordRange,
-} from '../../types/ingredientList.type';
+import type { Boundary, Word } from '../../types/ingredientList.type';
 import { hasClass, isNumeric } from '../terms/wordClasses';
 
 /** The first pattern that matches the text between two tokens gives its boundary. */
@@ -76,16 +72,4 @@ export function getDepthAfter(gap: string, depth: number): number {
 /** Also true past the last word. */
 export function startsIngredient(word: Word | undefined): boolean {
   return word?.boundary !== 'none' && word?.boundary !== 'conjunction';
-}
-
-/** The range of the words between each pair of separators. */
-export function getIngredientRanges(words: readonly Word[]): WordRange[] {
-  const ranges: WordRange[] = [];
-  let first = 0;
-  for (let last = 0; last < words.length; last++) {
-    if (!startsIngredient(words[last + 1])) continue;
-    ranges.push({ first, last });
-    first = last + 1;
-  }
-  return ranges;
 }

@@ -4,7 +4,9 @@ import { AFFIX_LENGTH, findEntry, type Lexicon } from '../terms/lexicon';
 const MAX_WORD_LENGTH = 32;
 const MIN_CONFUSION_LENGTH = 3;
 /** Shorter words are one edit away from too many unrelated words. */
-const MIN_EDIT_LENGTH = 6;
+const MIN_EDIT_LENGTH = 5;
+const MIN_PLAIN_WORD_LENGTH = 6;
+const MIN_TERM_LENGTH = 8;
 
 /** What OCR or a wrong encoding produces, and the letters that it can stand for. */
 const CONFUSIONS: readonly { read: string; printed: string[] }[] = [
@@ -53,18 +55,29 @@ function isOneEditApart(left: string, right: string): boolean {
   return left.endsWith(right.slice(index + (isSwap ? 2 : 1)));
 }
 
-function findSimilarEntries(
+/** A short rare term ("congre") is more often a real word ("contre") than a misreading. */
+function isEditTarget({ word, keys }: LexiconEntry): boolean {
+  if (word.length >= MIN_TERM_LENGTH || keys.includes('@correctable'))
+    return true;
+  return word.length >= MIN_PLAIN_WORD_LENGTH && !keys.includes('@alert');
+}
+
+function findSimilarEntry(
   candidates: readonly LexiconEntry[] | undefined,
   text: string,
-): LexiconEntry[] {
-  const minLength = Math.max(MIN_EDIT_LENGTH, text.length - 1);
-  const maxLength = text.length + 1;
-  return (candidates ?? []).filter(
-    ({ word }) =>
-      word.length >= minLength &&
-      word.length <= maxLength &&
-      isOneEditApart(word, text),
-  );
+  languageMask: number,
+): LexiconEntry | undefined {
+  for (const entry of candidates ?? []) {
+    const lengthDifference = entry.word.length - text.length;
+    if (
+      !(entry.languageMask & languageMask) ||
+      lengthDifference > 1 ||
+      lengthDifference < -1
+    )
+      continue;
+    if (isOneEditApart(entry.word, text) && isEditTarget(entry)) return entry;
+  }
+  return undefined;
 }
 
 /** The word of a language in `languageMask` that the unknown word `text` is a misreading of. */
@@ -73,27 +86,25 @@ export function correctSpelling(
   text: string,
   languageMask: number,
 ): LexiconEntry | null {
-  if (
-    !languageMask ||
-    text.length < MIN_CONFUSION_LENGTH ||
-    text.length > MAX_WORD_LENGTH
-  )
+  if (text.length < MIN_CONFUSION_LENGTH || text.length > MAX_WORD_LENGTH)
     return null;
   const entry = undoConfusion(lexicon, text, languageMask);
-  if (entry || text.length < MIN_EDIT_LENGTH - 1) return entry;
+  if (entry || text.length < MIN_EDIT_LENGTH) return entry;
 
-  // One edit leaves either the prefix or the suffix intact.
-  const similarEntry = findSimilarEntries(
-    lexicon.byPrefix.get(text.slice(0, AFFIX_LENGTH)),
-    text,
-  )
-    .concat(
-      findSimilarEntries(lexicon.bySuffix.get(text.slice(-AFFIX_LENGTH)), text),
-    )
-    .find(candidate => candidate.languageMask & languageMask);
+  // An edit rarely changes both the prefix and the suffix.
+  const similarEntry =
+    findSimilarEntry(
+      lexicon.byPrefix.get(text.slice(0, AFFIX_LENGTH)),
+      text,
+      languageMask,
+    ) ??
+    findSimilarEntry(
+      lexicon.bySuffix.get(text.slice(-AFFIX_LENGTH)),
+      text,
+      languageMask,
+    );
   if (similarEntry) return similarEntry;
-  const isPlural =
-    text.length > MIN_EDIT_LENGTH && text.endsWith('s') && !text.endsWith('ss');
+  const isPlural = text.length > MIN_PLAIN_WORD_LENGTH && /[^s]s$/.test(text);
   return isPlural
     ? correctSpelling(lexicon, text.slice(0, -1), languageMask)
     : null;

@@ -6,10 +6,15 @@ import type {
 } from '../../types/ingredientList.type';
 import {
   createClaimContext,
-  findClaimScope,
   type ClaimContext,
   type Direction,
-} from './findClaimScope';
+} from './claimItems';
+import { findClaimScope } from './findClaimScope';
+import {
+  createPrecautionContext,
+  findPrecautionEnd,
+  type PrecautionContext,
+} from './findPrecautionEnd';
 
 /** Statements about the adjacent term or series of terms. */
 const CLAIMS: Record<string, { presence: Presence; direction: Direction }> = {
@@ -17,9 +22,6 @@ const CLAIMS: Record<string, { presence: Presence; direction: Direction }> = {
   negationAfter: { presence: 'negated', direction: -1 },
   precautionAfter: { presence: 'precautionary', direction: -1 },
 };
-
-/** No label warns of traces of these, so they show that the list has resumed. */
-const STAPLE_MARKERS = ['salt', 'sugar'];
 
 function setPresence(
   words: readonly Word[],
@@ -32,34 +34,12 @@ function setPresence(
   }
 }
 
-function endsPrecaution({ category, value }: TermMatch): boolean {
-  if (category === 'novaMarker') return STAPLE_MARKERS.includes(value);
-  return (
-    category === 'statement' && (value === 'contains' || value === 'heading')
-  );
-}
-
-/** A precaution runs to the end of its sentence or bracket, or to the next statement. */
-function findPrecautionEnd(
-  words: readonly Word[],
-  cue: TermMatch,
-  stopIndexes: ReadonlySet<number>,
-): number {
-  const cueDepth = words[cue.first]?.depth ?? 0;
-  for (let index = cue.last + 1; ; index++) {
-    const word = words[index];
-    if (!word || word.boundary === 'sentence' || word.depth < cueDepth)
-      return index - 1;
-    if (word.depth === cueDepth && stopIndexes.has(index)) return index - 1;
-  }
-}
-
 /** Sets the `presence` of the words that precautions and "free from" claims cover. */
 export function markPresence(
   words: readonly Word[],
   matches: readonly TermMatch[],
 ): void {
-  let stopIndexes: Set<number> | undefined;
+  let precautionContext: PrecautionContext | undefined;
   let claimContext: ClaimContext | undefined;
   let precautionEnd = -1;
   // "We cannot guarantee that it is nut-free" is a precaution, not a claim.
@@ -78,10 +58,8 @@ export function markPresence(
       if (scope) setPresence(words, scope, claim.presence);
     } else if (cue.value === 'precaution' || cue.value === 'disclaimer') {
       if (cue.last > precautionEnd) {
-        stopIndexes ??= new Set(
-          matches.filter(endsPrecaution).map(match => match.first),
-        );
-        precautionEnd = findPrecautionEnd(words, cue, stopIndexes);
+        precautionContext ??= createPrecautionContext(words, matches);
+        precautionEnd = findPrecautionEnd(precautionContext, cue);
         setPresence(
           words,
           { first: cue.first, last: precautionEnd },

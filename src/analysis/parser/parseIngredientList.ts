@@ -60,10 +60,13 @@ function getStatus(
   rawText: string,
   words: readonly Word[],
   matches: readonly TermMatch[],
+  languageHint: ParseOptions['languageHint'],
 ): IngredientListStatus {
   if (rawText.length > MAX_INGREDIENTS_LENGTH) return 'too_long';
   if (rawText.trim() === '') return 'missing';
-  return isRecognisedList(words, matches) ? 'recognised' : 'unrecognised';
+  return isRecognisedList(words, matches, languageHint)
+    ? 'recognised'
+    : 'unrecognised';
 }
 
 /** Reads the first `MAX_INGREDIENTS_LENGTH` characters of `rawText`. Never throws. */
@@ -87,7 +90,7 @@ export function parseIngredientList(
   return {
     text,
     ingredients: groupIngredients(text, words),
-    status: getStatus(rawText, words, matches),
+    status: getStatus(rawText, words, matches, languageHint),
     kind,
     words,
     matches,

@@ -4,8 +4,12 @@ import type {
   WordRange,
 } from '../../types/ingredientList.type';
 import type { TextMatch } from '../../types/text.type';
-import { hasClass, isLinkWord, isNumeric } from '../terms/wordClasses';
-import { isIngredientWord } from './recognizeList';
+import {
+  hasClass,
+  isIngredientWord,
+  isLinkWord,
+  isNumeric,
+} from '../terms/wordClasses';
 
 /** Words quoted on each side of a term. It matters in text without separators. */
 const MAX_CONTEXT_WORDS = 4;

@@ -71,11 +71,8 @@ function repairWord(
     languageMask & ~lexicon.compoundLanguageMask,
   );
   if (parts) return parts;
-  const correction = correctSpelling(
-    lexicon,
-    text,
-    allowsEdits ? languageMask : 0,
-  );
+  const correction =
+    allowsEdits && correctSpelling(lexicon, text, languageMask);
   return correction
     ? [correction]
     : findEmbeddedWords(lexicon, text, languageMask);

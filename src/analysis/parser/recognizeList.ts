@@ -1,43 +1,32 @@
 import type { TermMatch, Word } from '../../types/ingredientList.type';
+import { getLanguageBit, READABLE_LANGUAGE_MASK } from '../terms/languages';
 import {
   hasClass,
+  isContentWord,
   isFoodWord,
-  isLinkWord,
-  isNumeric,
+  isIngredientWord,
 } from '../terms/wordClasses';
 
-const MIN_CONTENT_WORD_LENGTH = 3;
-/** The share of known words at which a whole text is a list. */
-const MIN_KNOWN_SHARE = 0.6;
-/** A list inside other text: a stretch with this many more known than unknown words. */
-const MIN_STRETCH_SCORE = 8;
-const MIN_STRETCH_SCORE_BESIDE_FOREIGN_TEXT = 16;
+/**
+ * A text is a list when `knownShare` of its words are known, or when a stretch
+ * of it has `stretchScore` more known words than unknown ones.
+ */
+const THRESHOLDS = { knownShare: 0.6, stretchScore: 8 };
+/** For a text with signs of an unreadable language, where cognates pass as known. */
+const STRICT_THRESHOLDS = { knownShare: 0.8, stretchScore: 16 };
 const FOREIGN_WORD_PENALTY = 8;
-const MIN_INCI_SHARE = 0.25;
+/** OCR noise contains a few short words of partial languages by chance. */
+const MAX_FOREIGN_SHARE = 0.03;
+const MIN_INCI_SHARE = 0.12;
 const MIN_INCI_WORD_COUNT = 2;
-
-/** Whether `word` can name or describe an ingredient that is in the product. */
-export function isContentWord(word: Word): boolean {
-  const text = word.token.word;
-  if (word.presence !== 'listed' || isNumeric(text)) return false;
-  if (text.length < MIN_CONTENT_WORD_LENGTH) return isFoodWord(word);
-  return (
-    !isLinkWord(word) && !hasClass(word, '@and') && !hasClass(word, '@unit')
-  );
-}
-
-export function isIngredientWord(word: Word): boolean {
-  return (
-    hasClass(word, '@term') ||
-    isFoodWord(word) ||
-    hasClass(word, '@descriptor') ||
-    hasClass(word, '@inci')
-  );
-}
 
 /** Whether `words` use the nomenclature of cosmetics. */
 export function isInciList(words: readonly Word[]): boolean {
-  const inciCount = words.filter(word => hasClass(word, '@inci')).length;
+  const inciCount = new Set(
+    words
+      .filter(word => !word.isGuessed && hasClass(word, '@inci'))
+      .map(word => word.entry),
+  ).size;
   return (
     inciCount >= MIN_INCI_WORD_COUNT &&
     inciCount >= MIN_INCI_SHARE * words.filter(isContentWord).length
@@ -74,28 +63,34 @@ function namesIngredient(
 export function isRecognisedList(
   words: readonly Word[],
   matches: readonly TermMatch[],
+  languageHint?: string | null,
 ): boolean {
+  const isHintedUnreadable =
+    Boolean(languageHint) &&
+    !(getLanguageBit(languageHint) & READABLE_LANGUAGE_MASK);
   const contentWords = words.filter(isContentWord);
   let knownCount = 0;
   let foreignCount = 0;
   let score = 0;
   let bestScore = 0;
   for (const word of contentWords) {
-    if (isIngredientWord(word)) {
+    if (word.entry && !(word.entry.languageMask & READABLE_LANGUAGE_MASK)) {
+      if (isIngredientWord(word)) foreignCount++;
+      score = Math.max(0, score - FOREIGN_WORD_PENALTY);
+    } else if (isIngredientWord(word)) {
       knownCount++;
       score++;
       if (score > bestScore) bestScore = score;
-    } else if (hasClass(word, '@foreign')) {
-      foreignCount++;
-      score = Math.max(0, score - FOREIGN_WORD_PENALTY);
     } else if (score > 0) {
       score--;
     }
   }
+  const hasForeignWords =
+    foreignCount > MAX_FOREIGN_SHARE * contentWords.length;
+  const { knownShare, stretchScore } =
+    hasForeignWords || isHintedUnreadable ? STRICT_THRESHOLDS : THRESHOLDS;
   const isReadable =
-    foreignCount > 0
-      ? bestScore >= MIN_STRETCH_SCORE_BESIDE_FOREIGN_TEXT
-      : bestScore >= MIN_STRETCH_SCORE ||
-        knownCount >= MIN_KNOWN_SHARE * contentWords.length;
+    bestScore >= stretchScore ||
+    (!hasForeignWords && knownCount >= knownShare * contentWords.length);
   return isReadable && namesIngredient(words, matches);
 }

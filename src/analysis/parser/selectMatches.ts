@@ -11,6 +11,8 @@ interface ListContext {
   languageHint?: string | null;
 }
 
+const MAX_DECLARATION_LENGTH = 16;
+
 /** Within a group a word belongs to one term: "may contain" hides "contain". */
 const EXCLUSIVE_GROUPS: Partial<Record<TermCategory, string>> = {
   additive: 'additive',
@@ -37,15 +39,35 @@ function cancelsMatch(exception: Candidate, match: Candidate): boolean {
   );
 }
 
+/** In "contains wheat, soy milk" a comma is missing: a declaration names allergens, not foods. */
+function joinsDeclaredAllergens(
+  { first, last }: Candidate,
+  words: readonly Word[],
+  cueEnd: number | null,
+): boolean {
+  if (cueEnd === null || first - cueEnd > MAX_DECLARATION_LENGTH) return false;
+  return (
+    words
+      .slice(first, last + 1)
+      .every(word => hasClass(word, '@allergen_name')) &&
+    words
+      .slice(cueEnd + 1, first + 1)
+      .every(word => word.boundary !== 'sentence' && hasClass(word, '@alert'))
+  );
+}
+
 function applyExceptions(
   candidates: readonly Candidate[],
-  kind: ProductKind,
+  { words, kind }: ListContext,
 ): Candidate[] {
   const ignoredLanguageBit = kind === 'food' ? getLanguageBit('inci') : 0;
   const exceptionsByWord = new Map<number, Candidate[]>();
+  let cueEnd: number | null = null;
   for (const candidate of candidates) {
-    const { isException, languageBit } = candidate.meaning;
+    const { isException, languageBit, value } = candidate.meaning;
+    if (value === 'contains' || value === 'precaution') cueEnd = candidate.last;
     if (!isException || languageBit === ignoredLanguageBit) continue;
+    if (joinsDeclaredAllergens(candidate, words, cueEnd)) continue;
     for (let index = candidate.first; index <= candidate.last; index++) {
       exceptionsByWord.set(
         index,
@@ -100,8 +122,5 @@ export function selectMatches(
     candidate =>
       !candidate.meaning.isHomograph || isInOwnLanguage(candidate, context),
   );
-  return removeOverlaps(
-    applyExceptions(applicable, context.kind),
-    context.words,
-  );
+  return removeOverlaps(applyExceptions(applicable, context), context.words);
 }

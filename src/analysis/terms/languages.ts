@@ -3,6 +3,12 @@ import type { Word } from '../../types/ingredientList.type';
 
 const CONTEXT_WORD_COUNT = 8;
 
+/** The languages in which a list can be recognised. */
+export const READABLE_LANGUAGE_MASK = LANGUAGE_TERMS.reduce(
+  (mask, { isPartial }, index) => (isPartial ? mask : mask | (1 << index)),
+  0,
+);
+
 /** The bit of a language in a `languageMask`; 0 when `code` has no term file. */
 export function getLanguageBit(code: string | null | undefined): number {
   const index = LANGUAGE_TERMS.findIndex(language => language.code === code);

@@ -52,7 +52,7 @@ export function addWord(
   lexicon: Lexicon,
   word: string,
   languageBit: number,
-  wordClass?: string,
+  wordClasses: readonly string[] = [],
 ): void {
   let entry = lexicon.entries.get(word);
   if (!entry) {
@@ -62,7 +62,7 @@ export function addWord(
     appendValue(lexicon.bySuffix, word.slice(-AFFIX_LENGTH), entry);
   }
   entry.languageMask |= languageBit;
-  if (wordClass) addKey(entry, wordClass);
+  for (const wordClass of wordClasses) addKey(entry, wordClass);
 }
 
 function findBaseEntry(
@@ -84,11 +84,28 @@ function findBaseEntry(
   return null;
 }
 
+/** A plural in -s can belong to another language than the one that lists it. */
+function findListedBase(
+  lexicon: Lexicon,
+  { word, languageMask, keys }: LexiconEntry,
+): LexiconEntry | null {
+  const baseEntry = findBaseEntry(
+    lexicon,
+    word,
+    word.endsWith('s') ? ~lexicon.compoundLanguageMask : languageMask,
+  );
+  // "Rahmen" is listed as prose because it is not a form of "Rahm".
+  const isFalseForm =
+    keys.includes('@prose') && !baseEntry?.keys.includes('@prose');
+  return isFalseForm ? null : baseEntry;
+}
+
 /** Call after the last `addWord`: a listed plural also gets its singular's keys. */
 export function completeLexicon(lexicon: Lexicon): void {
   lexicon.entries.forEach(entry => {
-    const baseEntry = findBaseEntry(lexicon, entry.word, entry.languageMask);
+    const baseEntry = findListedBase(lexicon, entry);
     baseEntry?.keys.forEach(key => addKey(entry, key));
+    entry.languageMask |= baseEntry?.languageMask ?? 0;
   });
   lexicon.byPrefix.forEach(entries =>
     entries.sort((left, right) => right.word.length - left.word.length),

@@ -28,7 +28,12 @@ export interface TermIndex {
 }
 
 const PATTERN_SYMBOLS = '@*()';
-const INGREDIENT_CLASSES = ['@term', '@food', '@descriptor'];
+const ALERT_CATEGORIES: TermCategory[] = [
+  'allergen',
+  'typicalAllergen',
+  'possibleAllergen',
+  'origin',
+];
 
 let termIndex: TermIndex | null = null;
 
@@ -37,32 +42,25 @@ export function splitTermLines(lines: TermLines): string[] {
   return expandLigatures(foldText(lines.join(', '))).split(', ');
 }
 
-/** The ingredient words of a partial language count against the recognition of a list. */
-function resolveWordClass(wordClass: string, language: LanguageTerms): string {
-  return language.isPartial && INGREDIENT_CLASSES.includes(wordClass)
-    ? '@foreign'
-    : wordClass;
+/** The classes that a word gets from being part of a term. */
+function getTermClasses({ category, isException }: TermMeaning): string[] {
+  if (isException) return [];
+  if (category === 'statement') return ['@alert'];
+  return ALERT_CATEGORIES.includes(category) ? ['@term', '@alert'] : ['@term'];
 }
 
 function addTerm(
   index: TermIndex,
   pattern: string,
   meaning: TermMeaning,
-  termClass: string,
 ): void {
   const elements = parsePattern(pattern);
-  const namesIngredient =
-    !meaning.isException && meaning.category !== 'statement';
+  const wordClasses = getTermClasses(meaning);
   insertPattern(index.trie, elements, meaning);
   for (const { alternatives } of elements) {
     for (const key of alternatives) {
       if (PATTERN_SYMBOLS.includes(key.charAt(0))) continue;
-      addWord(
-        index.lexicon,
-        key,
-        meaning.languageBit,
-        namesIngredient ? termClass : undefined,
-      );
+      addWord(index.lexicon, key, meaning.languageBit, wordClasses);
     }
   }
 }
@@ -73,23 +71,17 @@ function addTermTable(
   tableName: 'terms' | 'exceptions',
 ): void {
   const languageBit = getLanguageBit(language.code);
-  const termClass = resolveWordClass('@term', language);
   const homographs = new Set(splitTermLines(language.homographs));
   for (const [category, table] of Object.entries(language[tableName])) {
     for (const [value, lines] of Object.entries(table)) {
       for (const pattern of splitTermLines(lines)) {
-        addTerm(
-          index,
-          pattern,
-          {
-            category: category as TermCategory,
-            value,
-            languageBit,
-            isException: tableName === 'exceptions',
-            isHomograph: homographs.has(pattern),
-          },
-          termClass,
-        );
+        addTerm(index, pattern, {
+          category: category as TermCategory,
+          value,
+          languageBit,
+          isException: tableName === 'exceptions',
+          isHomograph: homographs.has(pattern),
+        });
       }
     }
   }
@@ -102,9 +94,9 @@ function addVocabulary(lexicon: Lexicon, language: LanguageTerms): void {
     addEnding(lexicon, { inflected, base, languageBit });
   }
   for (const [name, lines] of Object.entries(language.wordClasses)) {
-    const wordClass = resolveWordClass(`@${name}`, language);
+    const wordClasses = [`@${name}`];
     for (const word of splitTermLines(lines)) {
-      addWord(lexicon, word, languageBit, wordClass);
+      addWord(lexicon, word, languageBit, wordClasses);
     }
   }
 }
