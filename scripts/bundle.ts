@@ -9,6 +9,11 @@ import {
   formatMegabytes,
 } from './bundleChecks';
 
+/** Metro writes one section per module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 const PLATFORMS: BundlePlatform[] = ['android', 'ios'];
 const HERMES_COMPILER_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
@@ -59,12 +64,14 @@ function compileBytecode(inputPath: string, outputPath: string): void {
 }
 
 function readSourcePaths(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(
+  const { sections }: IndexSourceMap = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
-  return sources.map(source =>
-    path.relative(PROJECT_ROOT, source).replaceAll(path.sep, '/'),
-  );
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source =>
+      path.relative(PROJECT_ROOT, source).replaceAll(path.sep, '/'),
+    );
 }
 
 function buildBundle(platform: BundlePlatform): Bundle {
