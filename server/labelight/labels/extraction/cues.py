@@ -61,11 +61,17 @@ def match_cue(cue_type: CueType, text: str) -> bool:
     return bool(_compile_pattern(cue_type).match(re.sub(r"^\W+", "", fold_text(text))))
 
 
-def detect_language(text: str) -> str | None:
-    """Return the language with the most common words in `text`, or None if there is a tie."""
-    words = split_words(text)
-    (second_count, _), (best_count, language) = sorted(
-        (sum(word in cues["common_words"] for word in words), language)
+def detect_languages(text: str) -> set[str]:
+    """Return the languages in which `text` can be written: all of them if it gives no evidence."""
+    words = set(split_words(text))
+    matches = {
+        language: words.intersection(cues["common_words"])
         for language, cues in _load_languages().items()
-    )[-2:]
-    return language if best_count > second_count else None
+    }
+    best = max(matches.values(), key=len)
+    # Related languages share many words, so only the words that differ are compared.
+    return {
+        language
+        for language, matched in matches.items()
+        if len(best - matched) < 2 * (len(matched - best) + 1)
+    }

@@ -3,8 +3,10 @@
 import re
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import cached_property
+from itertools import pairwise
 
-from labelight.labels.extraction.cues import CueType, match_cue
+from labelight.labels.extraction.cues import detect_languages
 from labelight.labels.extraction.sentences import (
     Sentence,
     SentenceType,
@@ -19,8 +21,9 @@ MIN_LIST_SEPARATOR_COUNT = 2
 MIN_LONG_LIST_SEPARATOR_COUNT = 5
 MIN_LIST_SHARE = 0.6
 MIN_CERTAIN_SHARE = 0.85
-# A list can resume after this many sentences that are illegible or belong to a neighbouring column.
-MAX_INTERRUPTION_LENGTH = 2
+# A sentence with this ingredient share is evidence neither for nor against continuing a passage.
+NEUTRAL_SHARE = 0.6
+INTERRUPTION_COST = 12
 
 
 class PassageType(Enum):
@@ -34,23 +37,21 @@ class Passage:
     text: str
     type: PassageType
 
+    @cached_property
+    def languages(self) -> set[str]:
+        return detect_languages(self.text)
+
 
 def find_passages(sentences: list[Sentence]) -> list[Passage]:
     passages = []
-    index = 0
-    while index < len(sentences):
-        sentence = sentences[index]
-        index += 1
-        passage_type = _get_passage_type(sentence)
-        if passage_type is None:
-            continue
-        text = "" if sentence.type is SentenceType.HEADING else sentence.text
-        while length := _measure_continuation(text, passage_type, sentences[index:]):
-            *skipped, resumed = sentences[index : index + length]
-            illegible = [item.text for item in skipped if item.type is SentenceType.UNMARKED]
-            text = " ".join([text, *illegible, resumed.text]).strip()
-            index += length
-        passages.append(Passage(text, passage_type))
+    start = 0
+    while start < len(sentences):
+        end = start + 1
+        if passage_type := _get_passage_type(sentences[start]):
+            end = start + _measure_passage(sentences[start:], passage_type)
+            texts = [item.text for item in sentences[start:end] if _is_content(item)]
+            passages.append(Passage(" ".join(texts), passage_type))
+        start = end
     return passages
 
 
@@ -94,32 +95,55 @@ def _get_passage_type(sentence: Sentence) -> PassageType | None:
             return PassageType.LIST_WITHOUT_HEADING if is_long_list(sentence.text) else None
 
 
-def _measure_continuation(text: str, passage_type: PassageType, following: list[Sentence]) -> int:
-    """Return how many `following` sentences lead up to the next part of the passage, or 0."""
-    if following and _is_continuation(text, following[0]):
-        return 1
-    if passage_type is PassageType.STATEMENT:
-        return 0
-    for index, sentence in enumerate(following[: MAX_INTERRUPTION_LENGTH + 1]):
-        if next_type := _get_passage_type(sentence):
-            is_resumed = index == 0 or not text.endswith(".") or is_long_list(sentence.text)
-            return index + 1 if next_type is PassageType.LIST_WITHOUT_HEADING and is_resumed else 0
-    return 0
+def _is_content(sentence: Sentence) -> bool:
+    """Return False for a heading, and for text of a neighbouring column within a passage."""
+    if sentence.type is SentenceType.OTHER_SUBJECT:
+        return _is_list(sentence.text, min_separator_count=1)
+    return sentence.type is not SentenceType.HEADING
 
 
-def _is_continuation(text: str, sentence: Sentence) -> bool:
-    if sentence.type is SentenceType.HEADING:
-        return False
-    if not text:
-        return not match_cue(CueType.SECTION, sentence.text)
-    if sentence.type is not SentenceType.UNMARKED:
-        return False
-    is_cue_at_end = any(cue.stop == len(text) for cue in find_statement_cues(text))
-    if text.endswith(":") or is_cue_at_end:
+def _measure_passage(sentences: list[Sentence], passage_type: PassageType) -> int:
+    """Return the number of sentences in the passage that the first of `sentences` starts.
+
+    A full stop can be a misread comma and a row can be illegible, so the passage does not end at
+    the first doubtful sentence. It ends where the sum of the sentences' scores is highest.
+    """
+    languages = detect_languages(sentences[0].text)
+    totals = [0.0]
+    for previous, sentence in pairwise(sentences):
+        languages &= detect_languages(sentence.text)
+        if not languages or _starts_next_passage(sentence, passage_type):
+            break
+        totals.append(totals[-1] + _score_continuation(previous, sentence))
+    return 1 + totals.index(max(totals))
+
+
+def _starts_next_passage(sentence: Sentence, current_type: PassageType) -> bool:
+    if current_type is PassageType.STATEMENT and is_long_list(sentence.text):
         return True
-    share = measure_ingredient_share(sentence.text)
-    if not text.endswith("."):
-        return share >= MIN_LIST_SHARE
-    # The full stop may be a misread comma. A title or a table cell has no punctuation of its own.
-    is_punctuated = sentence.text.endswith(".") or "," in sentence.text
-    return is_punctuated and share >= MIN_CERTAIN_SHARE
+    return _get_passage_type(sentence) in (PassageType.LIST_WITH_HEADING, PassageType.STATEMENT)
+
+
+def _score_continuation(previous: Sentence, sentence: Sentence) -> float:
+    """Return the evidence, in letters, that `sentence` continues the passage of `previous`."""
+    if not _is_content(sentence):
+        return -INTERRUPTION_COST
+    text = sentence.text
+    score = sum(map(str.isalpha, text)) * (measure_ingredient_share(text) - NEUTRAL_SHARE)
+    if _is_introduction(previous):
+        return max(score, 1)
+    if sentence.type is SentenceType.OTHER_SUBJECT:
+        return score - INTERRUPTION_COST
+    if not previous.text.endswith("."):
+        return score
+    # A title or a table cell can consist of ingredient words, but it has no punctuation.
+    if sentence.starts_paragraph and not text.endswith(".") and "," not in text:
+        return -INTERRUPTION_COST
+    return score
+
+
+def _is_introduction(sentence: Sentence) -> bool:
+    """Return whether `sentence` is incomplete without the text that follows it."""
+    return sentence.type is SentenceType.HEADING or any(
+        cue.stop >= len(sentence.text.rstrip(": ")) for cue in find_statement_cues(sentence.text)
+    )

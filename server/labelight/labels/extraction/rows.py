@@ -11,6 +11,7 @@ from labelight.labels.geometry import (
 
 # Distances are in line heights.
 MAX_ROW_OFFSET = 0.45
+MIN_GUTTER_WIDTH = 0.2
 MAX_WORD_GAP = 1.0
 MAX_JUSTIFIED_GAP = 8.0
 MAX_FRAGMENT_OVERLAP = 2.0
@@ -55,9 +56,10 @@ def _is_same_row(left: TextLine, right: TextLine, rows: list[TextLine]) -> bool:
     if height > MAX_HEIGHT_RATIO * min_height or match_cue(CueType.SECTION, right.text):
         return False
     others = [row.curve for row in rows if row is not left and row is not right]
-    if _is_gutter(left.curve, right.curve, others):
+    gap = (right.curve.left - left.curve.right) / height
+    if gap > MIN_GUTTER_WIDTH and _is_gutter(left.curve, right.curve, others):
         return False
-    if right.curve.left - left.curve.right < MAX_WORD_GAP * height:
+    if gap < MAX_WORD_GAP:
         return True
     return any(
         measure_overlap(other, left.curve) > height

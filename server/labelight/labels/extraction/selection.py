@@ -1,7 +1,9 @@
 """Chooses the passages that make up the response, in one language."""
 
+from statistics import fmean
+
 from labelight.labels.extraction.blocks import build_blocks
-from labelight.labels.extraction.cues import CueType, detect_language
+from labelight.labels.extraction.cues import CueType
 from labelight.labels.extraction.paragraphs import split_paragraphs
 from labelight.labels.extraction.passages import (
     MIN_CERTAIN_SHARE,
@@ -22,7 +24,7 @@ from labelight.labels.geometry import TextLine
 from labelight.labels.vocabulary import count_ingredient_letters, measure_ingredient_share
 
 # The app's own languages are chosen unless another translation is clearly more complete.
-LANGUAGE_WEIGHTS: dict[str | None, float] = {"en": 1.4, "es": 1.3, "other": 0.5, None: 0.5}
+LANGUAGE_WEIGHTS = {"en": 1.4, "es": 1.3, "other": 0.5}
 HEADING_WEIGHT = 2
 MIN_CROP_ASPECT_RATIO = 3
 
@@ -43,11 +45,10 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     if not lists:
         return ""
     main_list = max(lists, key=_score_list)
-    language = detect_language(main_list.text)
-    selected = _select_lists(lists, main_list, language)
+    selected = _select_lists(lists, main_list)
     rejected = [passage for passage in lists if passage not in selected]
     statements += filter(None, map(find_trailing_statement, rejected))
-    selected += _select_statements(statements, language)
+    selected += _select_statements(statements, main_list.languages)
     return _join_texts(list(dict.fromkeys(passage.text for passage in selected)))
 
 
@@ -69,41 +70,45 @@ def _find_cropped_list(blocks: list[list[Sentence]], aspect_ratio: float) -> lis
 
 
 def _score_list(passage: Passage) -> float:
-    weight = LANGUAGE_WEIGHTS.get(detect_language(passage.text), 1)
+    weight = fmean(LANGUAGE_WEIGHTS.get(language, 1) for language in passage.languages)
     if passage.type is PassageType.LIST_WITH_HEADING:
         weight *= HEADING_WEIGHT
     return weight * count_ingredient_letters(passage.text) * measure_ingredient_share(passage.text)
 
 
-def _select_lists(lists: list[Passage], main_list: Passage, language: str | None) -> list[Passage]:
+def _select_lists(lists: list[Passage], main_list: Passage) -> list[Passage]:
     """Keep the lists of a multipack and the rest of a list in another column, not translations."""
     selected = [
         passage
         for passage in lists
         if passage is main_list
         or (
-            detect_language(passage.text) in (language, None)
+            passage.languages & main_list.languages
             and (passage.type is PassageType.LIST_WITH_HEADING or is_long_list(passage.text))
         )
     ]
     return sorted(selected, key=lambda passage: passage.type is PassageType.LIST_WITHOUT_HEADING)
 
 
-def _select_statements(statements: list[Passage], language: str | None) -> list[Passage]:
-    """Drop a statement in another language only if `language` has one of the same type."""
-    native = [passage for passage in statements if detect_language(passage.text) == language]
+def _select_statements(statements: list[Passage], languages: set[str]) -> list[Passage]:
+    """Drop a statement in another language only if one of its type is in the list's `languages`."""
+    native = [passage for passage in statements if passage.languages <= languages]
     native_types = {cue_type for passage in native for cue_type in _get_statement_types(passage)}
     return [
         passage
         for passage in statements
-        if detect_language(passage.text) in (language, None)
-        or not _get_statement_types(passage) <= native_types
+        if passage.languages & languages or not _get_statement_types(passage) <= native_types
     ]
 
 
 def _get_statement_types(statement: Passage) -> set[CueType]:
-    cue_types = (CueType.CONTAINS, CueType.MAY_CONTAIN)
-    return {cue_type for cue_type in cue_types if find_statement_cues(statement.text, cue_type)}
+    # "May contain" also matches "contain". Both end at the same index, where the later type wins.
+    type_by_end = {
+        cue.stop: cue_type
+        for cue_type in (CueType.CONTAINS, CueType.MAY_CONTAIN)
+        for cue in find_statement_cues(statement.text, cue_type)
+    }
+    return set(type_by_end.values())
 
 
 def _join_texts(texts: list[str]) -> str:

@@ -1,7 +1,7 @@
 """Splits a paragraph into sentences and classifies each by its cues."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 from itertools import pairwise
 
@@ -27,6 +27,7 @@ class SentenceType(Enum):
 class Sentence:
     text: str
     type: SentenceType
+    starts_paragraph: bool = False
 
 
 def split_sentences(paragraph: str) -> list[Sentence]:
@@ -45,7 +46,7 @@ def split_sentences(paragraph: str) -> list[Sentence]:
             sentences.append(Sentence(text, SentenceType.HEADING))
         elif any(character.isalnum() for character in text):
             sentences += _classify_text(text)
-    return sentences
+    return [replace(item, starts_paragraph=index == 0) for index, item in enumerate(sentences)]
 
 
 def find_statement_cues(text: str, *cue_types: CueType) -> list[range]:

@@ -2,9 +2,10 @@
 
 import cv2
 import numpy as np
+from cv2.typing import MatLike
 from numpy.typing import NDArray
 
-from labelight.labels.geometry import FloatArray, TextCurve, join_curves, measure_offset
+from labelight.labels.geometry import TextCurve, join_curves, measure_offset
 
 TEXT_THRESHOLD = 0.3
 MIN_MEAN_PROBABILITY = 0.5
@@ -20,7 +21,7 @@ MAX_JOINED_HEIGHT_RATIO = 1.6
 Mask = NDArray[np.bool_]
 
 
-def trace_curves(probabilities: FloatArray) -> list[TextCurve]:
+def trace_curves(probabilities: MatLike) -> list[TextCurve]:
     """Return the centre line of each text band, in the coordinates of `probabilities`."""
     curves = [
         _trace_band(band, left + band_left, top + band_top)
@@ -30,7 +31,7 @@ def trace_curves(probabilities: FloatArray) -> list[TextCurve]:
     return _join_fragments(curves)
 
 
-def find_text_regions(probabilities: FloatArray) -> list[tuple[Mask, int, int]]:
+def find_text_regions(probabilities: MatLike) -> list[tuple[Mask, int, int]]:
     """Return the mask, left and top of each connected region that is probably text."""
     return [
         (mask, left, top)

@@ -15,9 +15,11 @@ from labelight.labels.vocabulary import fold_text
 BLANK = ""
 BEAM_WIDTH = 24
 WORD_FREQUENCY_WEIGHT = 0.35
-MISSING_SPACE_COST = 4.0
+MISSING_SPACE_COST = 5.0
 UNKNOWN_WORD_COST = 6.0
 UNKNOWN_LETTER_COST = 0.4
+# Also words or abbreviations, but splitting them off would break an unknown plural or feminine.
+SUFFIXES = {"a", "e", "n", "s", "as", "er", "es", "os"}
 
 # The cost of each plausible symbol in one frame.
 Frame = Mapping[str, float]
@@ -36,6 +38,7 @@ class WordSearch:
         self._word_costs = {
             word: WORD_FREQUENCY_WEIGHT * math.log(total_count / (count + 1))
             for word, count in word_counts.items()
+            if word not in SUFFIXES
         }
         self._prefixes = {word[: index + 1] for word in word_counts for index in range(len(word))}
 
