@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Widths of alternating bars and spaces, in modules: the EAN-13 code 2001234567893. */
-const BAR_WIDTHS = [
-  ...'111 3211 3211 1222 2212 1411 2311 11111 1231 1114 1312 1213 3112 1411 111'.replaceAll(
-    ' ',
-    '',
-  ),
-].map(Number);
+/** Widths of alternating bars and spaces. */
+const BAR_WIDTHS = Array.from(
+  '11132113211122222121411231111111123111141312121331121411111',
+  Number,
+);
 const SHELF_COLORS = [
   ['#2f3a30', '#3d3729', '#2a3338', '#3b2e2a'],
   ['#3a3128', '#2c3630', '#37382b', '#2b3239'],

@@ -12,7 +12,7 @@ const LANGUAGE_OPTIONS: Record<string, string> = {
   'es-MX': 'Español (México)',
 };
 const LABEL_OPTIONS: Record<PhoneSettings['sampleLabel'], string> = {
-  food: 'Biscuit with allergens',
+  food: 'Food with allergens',
   cosmetic: 'Shampoo',
   blank: 'No text',
 };

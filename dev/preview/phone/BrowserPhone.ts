@@ -54,6 +54,8 @@ export class BrowserPhone {
 
   private readonly locale = createObservable(resolveLocale('en-US'));
   private readonly billingStorage = createAsyncStorage('fakeBilling');
+  /** Blocks the running app's writes between `eraseData` and the reload. */
+  private isErased = false;
 
   constructor() {
     this.updateSettings({});
@@ -72,7 +74,7 @@ export class BrowserPhone {
       endpoints,
       storage: createFailableStorage(
         this.storage,
-        () => this.settings.getValue().isStorageFailing,
+        () => this.isErased || this.settings.getValue().isStorageFailing,
       ),
       tokenStorage: browserTokenStorage,
       camera: {
@@ -92,7 +94,10 @@ export class BrowserPhone {
   }
 
   createBilling(entitlementApi?: EntitlementApi): FakeBilling {
-    const billing = new FakeBilling(this.billingStorage, entitlementApi);
+    const billing = new FakeBilling(
+      createFailableStorage(this.billingStorage, () => this.isErased),
+      entitlementApi,
+    );
     this.billing.setValue(billing);
     return billing;
   }
@@ -140,8 +145,7 @@ export class BrowserPhone {
 
   /** Erases all data and settings. The caller then reloads the page. */
   async eraseData(): Promise<void> {
-    // The running app must not write again before the reload.
-    this.updateSettings({ isOffline: true, isStorageFailing: true });
+    this.isErased = true;
     await Promise.all([this.storage.clear(), this.billingStorage.clear()]);
     localStorage.clear();
   }

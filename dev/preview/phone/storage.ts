@@ -18,7 +18,7 @@ export function createFailableStorage(
 ): KeyValueStorage {
   async function runWrite(write: () => Promise<void>): Promise<void> {
     if (isWriteFailing()) {
-      throw new Error('Storage write failed: isStorageFailing is true');
+      throw new Error('Storage write failed: isWriteFailing returned true');
     }
     await write();
   }
