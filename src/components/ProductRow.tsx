@@ -67,12 +67,12 @@ export default function ProductRow({
       <AppText variant="label" numberOfLines={2}>
         {name}
       </AppText>
+      <TagList tags={tags} />
       {details.length > 0 && (
         <AppText variant="caption" isSecondary numberOfLines={1}>
           {details.join(' · ')}
         </AppText>
       )}
-      <TagList tags={tags} />
     </RowCard>
   );
 }

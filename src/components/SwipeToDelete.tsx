@@ -45,6 +45,8 @@ export default function SwipeToDelete({
 const styles = StyleSheet.create({
   action: {
     width: ACTION_WIDTH,
+    // Without a margin, the fill shows around the closed row's rounded corners.
+    margin: 2,
     marginLeft: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',

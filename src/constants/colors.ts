@@ -20,8 +20,24 @@ export interface Palette {
   actionTextColor: string;
   controlOutline: string;
   quality: Record<Light, string>;
+  /** For bars, where orange may be brighter than text and so differs more from red. */
+  qualityFill: Record<Light, string>;
   tones: Record<Tone, ToneColors>;
 }
+
+const LIGHT_QUALITY = {
+  green: '#047857',
+  orange: '#b45309',
+  red: '#b91c1c',
+  grey: '#64748b',
+};
+
+const DARK_QUALITY = {
+  green: '#43b05c',
+  orange: '#f59e0b',
+  red: '#f87171',
+  grey: '#94a3b8',
+};
 
 export const LIGHT_PALETTE: Palette = {
   pageBackground: '#f7faf8',
@@ -34,12 +50,8 @@ export const LIGHT_PALETTE: Palette = {
   actionColor: '#047857',
   actionTextColor: '#ffffff',
   controlOutline: '#64748b',
-  quality: {
-    green: '#047857',
-    orange: '#b45309',
-    red: '#b91c1c',
-    grey: '#64748b',
-  },
+  quality: LIGHT_QUALITY,
+  qualityFill: { ...LIGHT_QUALITY, orange: '#d97706' },
   tones: {
     danger: { text: '#7f1d1d', fill: '#fee2e2', border: '#fca5a5' },
     caution: { text: '#78350f', fill: '#fef3c7', border: '#fcd34d' },
@@ -60,12 +72,8 @@ export const DARK_PALETTE: Palette = {
   actionColor: '#86efac',
   actionTextColor: '#0f172a',
   controlOutline: '#94a3b8',
-  quality: {
-    green: '#43b05c',
-    orange: '#f59e0b',
-    red: '#f87171',
-    grey: '#94a3b8',
-  },
+  quality: DARK_QUALITY,
+  qualityFill: DARK_QUALITY,
   tones: {
     danger: { text: '#fecaca', fill: '#450a0a', border: '#991b1b' },
     caution: { text: '#fde68a', fill: '#451a03', border: '#92400e' },

@@ -22,10 +22,14 @@ export type HistoryRow = { key: string } & (
 
 const searchTexts = new WeakMap<ProductSummary, string>();
 
+function foldForSearch(text: string): string {
+  return foldText(text).replace(/['’]/g, '');
+}
+
 function getSearchText(product: ProductSummary): string {
   let searchText = searchTexts.get(product);
   if (searchText === undefined) {
-    searchText = foldText(`${product.name ?? ''} ${product.brand ?? ''}`);
+    searchText = foldForSearch(`${product.name ?? ''} ${product.brand ?? ''}`);
     searchTexts.set(product, searchText);
   }
   return searchText;
@@ -44,7 +48,7 @@ export function filterHistory(
   query: string,
   filter: HistoryFilter | 'food',
 ): HistoryEntry[] {
-  const words = foldText(query).match(/[^\s'’]+/g) ?? [];
+  const words = foldForSearch(query).split(/\s+/);
   return entries.filter(
     ({ product }) =>
       matchesFilter(product, filter) &&

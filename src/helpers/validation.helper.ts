@@ -101,6 +101,12 @@ export function assertValid(
 }
 
 /** Ignores `too_many`, because a merge of two phones can exceed a count limit. */
+export function getRenameProblem(
+  problem: ValidationProblem | null,
+): ValidationProblem | null {
+  return problem === 'too_many' ? null : problem;
+}
+
 export function assertValidRename(problem: ValidationProblem | null): void {
-  if (problem !== 'too_many') assertValid('name', problem);
+  assertValid('name', getRenameProblem(problem));
 }

@@ -61,6 +61,17 @@ export function describeEvidence(t: TFunction, evidence: Evidence[]): string {
   return [...new Set(descriptions)].slice(0, MAX_QUOTE_COUNT).join(', ');
 }
 
+/** Describes a conflict's evidence without repeating its name, as in "Milk: milk". */
+export function describeConflictEvidence(
+  t: TFunction,
+  conflict: Conflict,
+): string {
+  const description = describeEvidence(t, conflict.evidence);
+  return description === getConflictName(t, conflict).toLowerCase()
+    ? t('alerts.source.ingredients')
+    : description;
+}
+
 /** Returns `null` when the owner is the only person in the household. */
 export function listAffectedMembers(
   t: TFunction,

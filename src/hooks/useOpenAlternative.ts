@@ -5,10 +5,10 @@ import type { Product } from '../types/product.type';
 /** Returns a function that caches an alternative, so that `onOpen` shows it without a request. */
 export function useOpenAlternative(
   onOpen: (request: ProductRequest) => void,
-): (product: Product) => Promise<void> {
+): (product: Product) => void {
   const { products } = useServices();
-  return async product => {
-    await products.cacheProduct(product);
+  return product => {
+    void products.cacheProduct(product);
     onOpen({ barcode: { code: product.barcode } });
   };
 }

@@ -24,9 +24,12 @@ export default function SignIn({
     accountState.status === 'expired' ? accountState.email : '',
   );
   const flow = useSignIn(() => {
-    showToast(t('signIn.done'));
-    if (route.params?.isForLabel) navigation.goBack();
-    else navigation.popTo('Tabs', { screen: 'ScanTab' });
+    if (route.params?.isForLabel) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Tabs', { screen: 'ScanTab' });
+      showToast(t('signIn.done'));
+    }
   });
 
   function renderForm(): ReactNode {
@@ -41,7 +44,14 @@ export default function SignIn({
       );
     }
     if (flow.recipient === null)
-      return <EmailForm flow={flow} email={email} onChangeEmail={setEmail} />;
+      return (
+        <EmailForm
+          flow={flow}
+          email={email}
+          isEmailLocked={accountState.status === 'expired'}
+          onChangeEmail={setEmail}
+        />
+      );
     return <CodeForm flow={flow} recipient={flow.recipient} />;
   }
 

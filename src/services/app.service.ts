@@ -91,6 +91,15 @@ export async function createAppServices(
     onWriteFailure,
   });
 
+  // Pending scans are rows of the history, so they are erased with the account's data.
+  let previousStatus = userData.account.state.getValue().status;
+  userData.account.state.subscribe(() => {
+    const { status } = userData.account.state.getValue();
+    if (status === 'signed_out' && previousStatus !== status)
+      pendingScans.removeAllScans().catch(onWriteFailure);
+    previousStatus = status;
+  });
+
   return {
     ...userData,
     device,

@@ -12,6 +12,7 @@ export interface PendingScanService {
   /** Replaces the scan of the same code. A new code is not added to a full list. */
   saveScan(scan: PendingScan): Promise<void>;
   removeScan(code: string): Promise<void>;
+  removeAllScans(): Promise<void>;
 }
 
 export async function createPendingScanService(
@@ -35,6 +36,7 @@ export async function createPendingScanService(
   return {
     scans,
     findScan,
+    removeAllScans: () => replaceScans([]),
     async saveScan(scan) {
       const otherScans = getOtherScans(scan.barcode.code);
       if (otherScans.length >= MAX_PENDING_SCANS) return;

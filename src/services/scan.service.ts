@@ -121,6 +121,8 @@ export function createScanService({
       if (quota.remainingScanCount.getValue() === 0)
         return { status: 'limit_reached' };
       const result = await findProduct(scan.barcode, signal);
+      // The user left before the answer, so the scan is neither counted nor kept.
+      if (signal?.aborted) return result;
       // A retry and the pending-scan resolver can look up one scan concurrently.
       if (!isCounted(scan))
         await recordScan(scan, result).catch(onWriteFailure);

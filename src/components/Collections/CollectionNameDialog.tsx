@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  getRenameProblem,
   MAX_COLLECTIONS,
   MAX_COLLECTION_NAME_LENGTH,
   validateCollectionName,
@@ -27,7 +28,8 @@ export default function CollectionNameDialog({
     .map(({ name }) => name);
 
   function validateName(name: string): string | null {
-    const error = validateCollectionName(name, otherNames);
+    const problem = validateCollectionName(name, otherNames);
+    const error = collection ? getRenameProblem(problem) : problem;
     return (
       error &&
       t(`collections.error.${error}`, {

@@ -56,9 +56,10 @@ export default function ComparisonTable({
 
   function renderHeading(product: Product): ReactNode {
     const name = getProductName(t, product.barcode, product);
+    const basis = describeNutritionBasis(t, product);
     return (
       <Touchable
-        label={name}
+        label={`${name}, ${basis}`}
         onPress={() => onOpenProduct(product)}
         style={styles.heading}
       >
@@ -67,7 +68,7 @@ export default function ComparisonTable({
           {name}
         </AppText>
         <AppText variant="caption" isSecondary isCentered>
-          {describeNutritionBasis(t, product)}
+          {basis}
         </AppText>
         {product.source === 'ai_label' && (
           <Tag tone="info" icon="sparkles" label={t('product.aiEstimate')} />

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import {
-  describeEvidence,
+  describeConflictEvidence,
   getConflictName,
   isCertainConflict,
   listAffectedMembers,
@@ -73,7 +73,7 @@ export default function AlertBanners({ evaluation }: Props): ReactNode {
                 {name}
               </AppText>
               {affectedMembers && ` (${affectedMembers})`}
-              {`: ${describeEvidence(t, conflict.evidence)}`}
+              {`: ${describeConflictEvidence(t, conflict)}`}
             </AppText>
           );
         })}

@@ -30,7 +30,9 @@ export default function AlternativeCard({
   return (
     <Pressable
       accessibilityRole="button"
-      accessibilityLabel={`${name}, ${lightTag.label}, ${scoreText}`}
+      accessibilityLabel={[name, product.brand, lightTag.label, scoreText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={({ pressed }) => pressed && styles.pressed}
     >
@@ -41,14 +43,6 @@ export default function AlternativeCard({
           height={120}
           width="100%"
         />
-        <View style={styles.badge}>
-          <Tag
-            isSolid
-            tone={LIGHT_STYLES[evaluation.light].tone}
-            label={scoreText}
-          />
-        </View>
-        <TagList tags={[lightTag]} />
         <View>
           <AppText variant="label" numberOfLines={2}>
             {name}
@@ -56,6 +50,14 @@ export default function AlternativeCard({
           <AppText variant="caption" isSecondary numberOfLines={1}>
             {product.brand}
           </AppText>
+        </View>
+        <TagList tags={[lightTag]} />
+        <View style={styles.badge}>
+          <Tag
+            isSolid
+            tone={LIGHT_STYLES[evaluation.light].tone}
+            label={scoreText}
+          />
         </View>
       </Card>
     </Pressable>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCosmeticClassInfo } from '../../analysis/cosmetics/cosmeticClassCatalog';
 import { DARK_SURFACE } from '../../constants/colors';
 import { CARD_GAP } from '../../constants/layout';
 import { COSMETIC_ICON } from '../../constants/verdictStyles';
+import { useLocale } from '../../hooks/useLocale';
 import type { ProductAnalysis } from '../../types/evaluation.type';
 import AppText from '../AppText';
 import DarkCard from '../DarkCard';
@@ -18,6 +20,10 @@ export default function CosmeticVerdict({
   analysis: { cosmeticFlags, listStatus },
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { language } = useLocale();
+  const classNames = cosmeticFlags.map(
+    flag => getCosmeticClassInfo(flag.class).name[language],
+  );
 
   function getHeadline(): string {
     if (cosmeticFlags.length > 0)
@@ -44,6 +50,11 @@ export default function CosmeticVerdict({
           </AppText>
         </View>
       </Row>
+      {cosmeticFlags.length > 0 && (
+        <AppText variant="label" color={DARK_SURFACE.quality.orange}>
+          {classNames.join(' · ')}
+        </AppText>
+      )}
       <AppText variant="caption" color={DARK_SURFACE.secondaryText}>
         {t('cosmetics.scope')}
       </AppText>

@@ -47,14 +47,14 @@ export default function NutritionCard({ product }: Props): ReactNode {
   function renderNutrient(nutrient: Nutrient): ReactNode {
     const amount = product.nutriments[nutrient];
     const level = amount === null ? null : getNutrientLevel(nutrient, amount);
-    const color = palette.quality[level ? LEVEL_LIGHTS[level] : 'grey'];
+    const light = level ? LEVEL_LIGHTS[level] : 'grey';
     return (
       <View key={nutrient} accessible style={styles.nutrient}>
         <Row isSpread isWrapping gap={SPACING.xs}>
           <AppText>{t(`criterion.${nutrient}`)}</AppText>
           <Row gap={SPACING.xs}>
             {level && (
-              <AppText variant="captionLabel" color={color}>
+              <AppText variant="captionLabel" color={palette.quality[light]}>
                 {t(`nutrition.level.${level}`)}
               </AppText>
             )}
@@ -69,7 +69,10 @@ export default function NutritionCard({ product }: Props): ReactNode {
           </Row>
         </Row>
         {amount !== null && (
-          <Meter fraction={amount / FULL_BAR_AMOUNTS[nutrient]} color={color} />
+          <Meter
+            fraction={amount / FULL_BAR_AMOUNTS[nutrient]}
+            color={palette.qualityFill[light]}
+          />
         )}
       </View>
     );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  getRenameProblem,
   MAX_MEMBERS,
   MAX_MEMBER_NAME_LENGTH,
   validateMemberName,
@@ -27,7 +28,8 @@ export default function MemberNameDialog({
   );
 
   function validateName(name: string): string | null {
-    const error = validateMemberName(name, otherNames);
+    const problem = validateMemberName(name, otherNames);
+    const error = member ? getRenameProblem(problem) : problem;
     return (
       error &&
       t(`household.error.${error}`, {

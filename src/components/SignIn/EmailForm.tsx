@@ -9,12 +9,15 @@ import TextField from '../TextField';
 interface Props {
   flow: SignInFlow;
   email: string;
+  /** Another account would replace this one's local data, which only sign-out may do. */
+  isEmailLocked: boolean;
   onChangeEmail(email: string): void;
 }
 
 export default function EmailForm({
   flow,
   email,
+  isEmailLocked,
   onChangeEmail,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +26,9 @@ export default function EmailForm({
       <ListRow
         icon="mail"
         title={t('signIn.emailTitle')}
-        detail={t('signIn.emailMessage')}
+        detail={t(
+          isEmailLocked ? 'signIn.lockedMessage' : 'signIn.emailMessage',
+        )}
       />
       <TextField
         label={t('signIn.email')}
@@ -32,6 +37,7 @@ export default function EmailForm({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        readOnly={isEmailLocked}
         value={email}
         errorMessage={flow.errorMessage}
         onChangeText={onChangeEmail}

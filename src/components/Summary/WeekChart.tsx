@@ -51,7 +51,7 @@ export default function WeekChart({ days }: Props): ReactNode {
         xKey="weekday"
         series={LIGHTS.map(light => ({
           yKey: light,
-          color: palette.quality[light],
+          color: palette.qualityFill[light],
         }))}
         width={chartWidth}
         height={200}
@@ -76,7 +76,7 @@ export default function WeekChart({ days }: Props): ReactNode {
           <Row gap={SPACING.xs} style={styles.legendName}>
             <Icon
               name={LIGHT_STYLES[light].icon}
-              color={palette.quality[light]}
+              color={palette.qualityFill[light]}
               size={18}
             />
             <AppText>{getSeriesName(light)}</AppText>
