@@ -1,3 +1,6 @@
+// A zone with daylight saving, so that date tests give one result on every machine.
+process.env.TZ = 'Europe/Madrid';
+
 const transformIgnorePatterns = [
   'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|@shopify|react-error-boundary|uuid)/)',
 ];

@@ -129,7 +129,7 @@ function parseRequest(config: InternalAxiosRequestConfig): Request {
     route: `${config.method?.toUpperCase()} ${config.url}`,
     token: config.headers.Authorization?.toString().replace('Bearer ', ''),
     since: config.params?.since,
-    body: JSON.parse(config.data ?? '{}'),
+    body: typeof config.data === 'string' ? JSON.parse(config.data) : {},
   };
 }
 

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { UNKNOWN_BARCODE } from '../../dev/samples/sampleBarcodes';
+import { fillField, pressButton, pressControl } from '../support/screenActions';
+import { setUpApp } from '../support/setUpApp';
+
+const renderApp = setUpApp();
+
+async function openLabelText() {
+  const app = await renderApp({
+    allergens: ['milk'],
+    labelResults: [
+      {
+        barcode: UNKNOWN_BARCODE,
+        ingredientsText: 'Sugar, salt',
+        kind: 'food',
+      },
+    ],
+  });
+  await app.scanBarcode(UNKNOWN_BARCODE);
+  await pressButton('Check and correct the text');
+}
+
+test('corrected text changes the alerts', async () => {
+  await openLabelText();
+  await fillField('Ingredient list', 'Sugar, butter, salt');
+  await pressButton('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Milk: butter/);
+});
+
+test('a food can be switched to a cosmetic', async () => {
+  await openLabelText();
+  await pressControl('radio', 'Cosmetic');
+  await pressButton('Save');
+  expect(
+    await screen.findByText(/^Labelight looks for sulfates/),
+  ).toBeOnTheScreen();
+});
+
+test('empty text cannot be saved', async () => {
+  await openLabelText();
+  await fillField('Ingredient list', ' ');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('leaving with unsaved text asks first', async () => {
+  await openLabelText();
+  await fillField('Ingredient list', 'Sugar');
+  await pressButton('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('deleting the result returns the product to not found', async () => {
+  await openLabelText();
+  await pressButton('Delete label result');
+  expect(await screen.findByText('Product not found')).toBeOnTheScreen();
+});
