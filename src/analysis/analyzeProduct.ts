@@ -1,3 +1,4 @@
+import type { Additive } from '../types/additive.type';
 import type { NovaFinding, ProductAnalysis } from '../types/evaluation.type';
 import type { Product } from '../types/product.type';
 import { getAdditive, mergeAdditiveCodes } from './additiveCatalog';
@@ -21,14 +22,14 @@ const analysisCache = new WeakMap<Product, ProductAnalysis>();
 function assessNova(
   product: Product,
   reading: TextReading,
-  additiveCodes: readonly string[],
+  additives: readonly Additive[],
 ): NovaFinding | null {
   const group = product.nova ?? estimateNovaGroup(reading);
   if (group === null) return null;
   return {
     group,
     isEstimated: product.nova === null,
-    reasons: explainNovaGroup(group, product, reading, additiveCodes),
+    reasons: explainNovaGroup(group, product, reading, additives),
   };
 }
 
@@ -40,15 +41,16 @@ function assessFood(
   const listedCodes = lists.flatMap(reading =>
     reading.additives.map(match => match.code),
   );
-  const additiveCodes = mergeAdditiveCodes(listedCodes.concat(taggedCodes));
-  const additives = additiveCodes.map(getAdditive);
+  const additives = mergeAdditiveCodes(
+    listedCodes.concat(taggedCodes.filter(code => !listedCodes.includes(code))),
+  ).map(getAdditive);
   const record = product.databaseProduct ?? product;
   const areAdditivesKnown =
     taggedCodes.length > 0 ||
     main.list.status === 'recognised' ||
     (record.nova !== null && Boolean(record.ingredientsText));
 
-  const nova = assessNova(product, main, additiveCodes);
+  const nova = assessNova(product, main, additives);
   const scoreParts = getScoreParts({
     nova: nova?.group ?? null,
     nutriscore: product.nutriscore,
@@ -82,16 +84,17 @@ function assessCosmetic({ list }: TextReading): Verdict {
 function computeAnalysis(product: Product): ProductAnalysis {
   const reading = readProduct(product);
   const { kind, status, text } = reading.main.list;
-  return {
+  const verdict =
+    kind === 'cosmetic'
+      ? assessCosmetic(reading.main)
+      : assessFood(product, reading);
+  return Object.assign(verdict, {
     kind,
     listStatus: status,
     ingredientsText: status === 'missing' ? null : text,
     allergens: assessAllergens(product.barcode, reading),
     diets: assessDiets(product.nutriments, reading),
-    ...(kind === 'cosmetic'
-      ? assessCosmetic(reading.main)
-      : assessFood(product, reading)),
-  };
+  });
 }
 
 /** The result is cached by the identity of `product`, so neither may be mutated. */

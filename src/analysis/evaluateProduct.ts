@@ -37,33 +37,39 @@ function getMemberIds(
   return household.filter(isAffected).map(member => member.id);
 }
 
-function selectAllergens(
+function groupAllergensByState(
   { allergens }: ProductAnalysis,
   household: Household,
-  state: AllergenState,
-): Allergen[] {
-  return ALLERGENS.filter(
-    allergen =>
-      allergens[allergen].state === state &&
-      household.some(member => member.allergens.includes(allergen)),
-  );
+): Record<AllergenState, Allergen[]> {
+  const groups: Record<AllergenState, Allergen[]> = {
+    contains: [],
+    may_contain: [],
+    not_detected: [],
+    unknown: [],
+  };
+  const selected = household.flatMap(member => member.allergens);
+  ALLERGENS.forEach(allergen => {
+    if (selected.includes(allergen))
+      groups[allergens[allergen].state].push(allergen);
+  });
+  return groups;
 }
 
-function getAllergenConflicts(
-  analysis: ProductAnalysis,
+function createAllergenConflict(
+  allergen: Allergen,
+  { allergens }: ProductAnalysis,
   household: Household,
-): Conflict[] {
-  return (['contains', 'may_contain'] as const).flatMap(state =>
-    selectAllergens(analysis, household, state).map(allergen => ({
-      type: 'allergen' as const,
-      allergen,
-      state,
-      evidence: analysis.allergens[allergen].evidence,
-      memberIds: getMemberIds(household, member =>
-        member.allergens.includes(allergen),
-      ),
-    })),
-  );
+): Conflict {
+  const { state, evidence } = allergens[allergen];
+  return {
+    type: 'allergen',
+    allergen,
+    state: state === 'contains' ? 'contains' : 'may_contain',
+    evidence,
+    memberIds: getMemberIds(household, member =>
+      member.allergens.includes(allergen),
+    ),
+  };
 }
 
 function addDietAlerts(
@@ -119,8 +125,11 @@ export function evaluateProduct(
   { hasPersonalAlerts, language }: EvaluationOptions,
 ): Evaluation {
   const analysis = analyzeProduct(product);
+  const allergensByState = groupAllergensByState(analysis, household);
   const alerts: Alerts = {
-    conflicts: getAllergenConflicts(analysis, household),
+    conflicts: allergensByState.contains
+      .concat(allergensByState.may_contain)
+      .map(allergen => createAllergenConflict(allergen, analysis, household)),
     notes: [],
   };
   if (hasPersonalAlerts) {
@@ -133,10 +142,8 @@ export function evaluateProduct(
   ) {
     alerts.notes.push({ type: 'premium_alerts_paused' });
   }
-  return {
-    ...analysis,
-    ...alerts,
-    uncheckedAllergens: selectAllergens(analysis, household, 'unknown'),
-    undetectedAllergens: selectAllergens(analysis, household, 'not_detected'),
-  };
+  return Object.assign(alerts, analysis, {
+    uncheckedAllergens: allergensByState.unknown,
+    undetectedAllergens: allergensByState.not_detected,
+  });
 }

@@ -1,6 +1,8 @@
+import { getCosmeticIndex } from './cosmetics/cosmeticIndex';
 import { getTermIndex } from './terms/termIndex';
 
-/** Builds the term index ahead of the first scan. Call it after the first frame. */
+/** Builds the term indexes ahead of the first scan. Call it after the first frame. */
 export function prepareAnalysis(): void {
   getTermIndex();
+  getCosmeticIndex();
 }

@@ -41,8 +41,10 @@ export type Boundary =
 /** A token, or one part of a compound token, looked up in the lexicon. */
 export interface Word {
   token: Token;
-  /** `null` for a number or an unknown word. */
+  /** `null` for an unknown word. */
   entry: LexiconEntry | null;
+  /** The `classMask` of `entry`, or 0. */
+  classMask: number;
   /** Whether `entry` comes from a repair of damaged text. */
   isGuessed: boolean;
   boundary: Boundary;
@@ -65,6 +67,8 @@ export interface TermMatch extends WordRange {
 }
 
 export interface ParsedList extends IngredientList {
+  /** `text` without case and accents, with the same indexes. */
+  foldedText: string;
   status: IngredientListStatus;
   kind: ProductKind;
   words: Word[];

@@ -39,6 +39,8 @@ export interface LexiconEntry {
   word: string;
   /** One bit for each language that lists the word. */
   languageMask: number;
+  /** One bit for each class of the word that the code reads. */
+  classMask: number;
   /** What a pattern can call the word: itself, its base form and its `@classes`. */
   keys: string[];
 }

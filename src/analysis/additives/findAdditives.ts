@@ -1,6 +1,6 @@
 import type { ParsedList, WordRange } from '../../types/ingredientList.type';
-import { isNumeric } from '../terms/wordClasses';
-import { isNutrientSource } from './additiveOrigins';
+import { hasClass } from '../terms/wordClasses';
+import { isNutrientSource } from './additiveSources';
 import { findClassScopes } from './findClassScopes';
 import { readAdditiveNumber } from './readAdditiveNumber';
 
@@ -25,17 +25,17 @@ export function findAdditives(list: ParsedList): AdditiveMatch[] {
   const classByWord = findClassScopes(list);
   const additives: AdditiveMatch[] = [];
 
-  for (const { category, value: code, first, last } of list.matches) {
-    if (category !== 'additive' && category !== 'ambiguousAdditive') continue;
+  list.matches.forEach(({ category, value: code, first, last }) => {
+    if (category !== 'additive' && category !== 'ambiguousAdditive') return;
     const additiveClass = classByWord.get(first);
     // Ascorbic acid and calcium phosphate are also added as a vitamin and a mineral.
-    if (additiveClass === 'nutrient' && isNutrientSource(code)) continue;
+    if (additiveClass === 'nutrient' && isNutrientSource(code)) return;
     if (category === 'additive' || fitsClass(code, additiveClass)) {
       additives.push({ code, first, last, additiveClass });
     }
-  }
-  list.words.forEach(({ entry, token }, index) => {
-    if (entry || !isNumeric(token.word)) return;
+  });
+  list.words.forEach((word, index) => {
+    if (!hasClass(word, 'numeral')) return;
     const additiveClass = classByWord.get(index);
     const isInClassScope =
       additiveClass !== undefined && additiveClass !== 'nutrient';

@@ -4,7 +4,7 @@ import type {
   Word,
 } from '../../types/ingredientList.type';
 import { startsIngredient } from '../parser/boundaries';
-import { hasClass, isNumeric } from '../terms/wordClasses';
+import { hasClass } from '../terms/wordClasses';
 
 const MAX_WORDS_BEFORE = 3;
 const MAX_WORDS_AFTER = 30;
@@ -34,7 +34,7 @@ function findScopeEnd(words: readonly Word[], { last }: TermMatch): number {
       word.depth === classDepth &&
       startsIngredient(word) &&
       word.boundary !== 'colon';
-    const isCode = isNumeric(word.token.word) || hasClass(word, '@code_prefix');
+    const isCode = hasClass(word, 'numeral') || hasClass(word, 'code_prefix');
     if (startsNextItem && !isCode) break;
     end++;
   }
@@ -47,14 +47,14 @@ export function findClassScopes({
   matches,
 }: ParsedList): Map<number, string> {
   const classByWord = new Map<number, string>();
-  for (const match of matches) {
-    if (match.category !== 'additiveClass') continue;
+  matches.forEach(match => {
+    if (match.category !== 'additiveClass') return;
     // "Gum" and "acid" are `other`, and can stand inside the scope of a specific class.
-    if (match.value === 'other' && classByWord.has(match.first)) continue;
+    if (match.value === 'other' && classByWord.has(match.first)) return;
     const end = findScopeEnd(words, match);
     for (let index = findScopeStart(words, match); index <= end; index++) {
       classByWord.set(index, match.value);
     }
-  }
+  });
   return classByWord;
 }

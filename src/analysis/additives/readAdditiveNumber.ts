@@ -20,7 +20,7 @@ function isCatalogued(code: string): boolean {
 }
 
 function endsItem(nextWord: Word | undefined): boolean {
-  return nextWord?.boundary !== 'none' || hasClass(nextWord, '@and');
+  return nextWord?.boundary !== 'none' || hasClass(nextWord, 'and');
 }
 
 /** Reads the number at `index` with its letter or subtype: "150d", "150 d", "450i". */
@@ -49,10 +49,10 @@ function readCode(
 function findPrefix(words: readonly Word[], index: number): number {
   const boundary = words[index]?.boundary;
   if (boundary === 'separator' || boundary === 'close') return -1;
-  const prefixIndex = hasClass(words[index - 1], '@number')
+  const prefixIndex = hasClass(words[index - 1], 'number')
     ? index - 2
     : index - 1;
-  return hasClass(words[prefixIndex], '@code_prefix') ? prefixIndex : -1;
+  return hasClass(words[prefixIndex], 'code_prefix') ? prefixIndex : -1;
 }
 
 /** Whether the number at `index` is inside the brackets of "E (102, 129)". */
@@ -65,8 +65,8 @@ function isInPrefixedSeries(words: readonly Word[], index: number): boolean {
   ) {
     if ((words[current]?.depth ?? 0) >= depth) continue;
     return (
-      hasClass(words[current], '@code_prefix') &&
-      !hasClass(words[current - 1], '@vitamin')
+      hasClass(words[current], 'code_prefix') &&
+      !hasClass(words[current - 1], 'vitamin')
     );
   }
   return false;
@@ -86,18 +86,17 @@ export function readAdditiveNumber(
   const prefixGap = text.slice(words[prefixIndex]?.token.end ?? 0, start);
   if (prefixIndex !== -1 && (prefixGap === '' || prefixGap === '-')) {
     const isVitaminDose =
-      hasClass(words[prefixIndex - 1], '@vitamin') &&
-      hasClass(words[last + 1], '@unit');
+      hasClass(words[prefixIndex - 1], 'vitamin') &&
+      hasClass(words[last + 1], 'unit');
     return isVitaminDose ? null : { code, first: prefixIndex, last };
   }
 
   const isQuantity =
     QUANTITY_SUFFIX.test(text.slice(end, end + 4)) ||
-    (words[last + 1]?.boundary === 'none' &&
-      hasClass(words[last + 1], '@unit'));
+    (words[last + 1]?.boundary === 'none' && hasClass(words[last + 1], 'unit'));
   if (isQuantity || !isCatalogued(code)) return null;
   if (prefixIndex !== -1) {
-    return hasClass(words[prefixIndex - 1], '@vitamin')
+    return hasClass(words[prefixIndex - 1], 'vitamin')
       ? null
       : { code, first: prefixIndex, last };
   }

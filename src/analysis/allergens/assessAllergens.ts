@@ -6,7 +6,7 @@ import type {
 } from '../../types/evaluation.type';
 import type { Product } from '../../types/product.type';
 import { ALLERGENS, type Allergen } from '../../types/profile.type';
-import { getAdditiveAllergen } from '../additives/additiveOrigins';
+import { getAdditiveAllergen } from '../additives/additiveSources';
 import { appendEvidence, createEvidence, TAG_EVIDENCE } from '../evidence';
 import { quoteIngredient } from '../parser/quoteIngredient';
 import type { ProductReading } from '../readProduct';
@@ -89,8 +89,9 @@ export function assessAllergens(
       ? 'not_detected'
       : 'unknown';
   const findings = {} as Findings;
-  for (const allergen of ALLERGENS)
+  ALLERGENS.forEach(allergen => {
     findings[allergen] = { state, evidence: [] };
+  });
 
   lists.forEach(reading => addListAlerts(findings, reading));
   records.forEach(record => addTagAlerts(findings, record));

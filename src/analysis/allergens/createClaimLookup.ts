@@ -40,21 +40,21 @@ export function createClaimLookup({
   matches,
 }: ParsedList): (match: TermMatch) => boolean {
   const claims = new Set<string>();
-  for (const { category, value, first } of matches) {
+  matches.forEach(({ category, value, first }) => {
     const word = words[first];
     // "Lactose-free" and "wheat-free" do not rule out milk and gluten.
     if (
       category !== 'allergen' ||
       word?.presence !== 'negated' ||
-      !hasClass(word, '@allergen_name')
+      !hasClass(word, 'allergen_name')
     )
-      continue;
+      return;
     const subject = findClaimSubject(words, first);
     if (!subject) claims.add(value);
     else
       for (let index = subject.first; index <= subject.last; index++)
         claims.add(`${value} ${index}`);
-  }
+  });
   return ({ value, first }) =>
     claims.size > 0 && (claims.has(value) || claims.has(`${value} ${first}`));
 }

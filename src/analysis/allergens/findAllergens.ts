@@ -5,7 +5,7 @@ import type {
   WordRange,
 } from '../../types/ingredientList.type';
 import type { Allergen } from '../../types/profile.type';
-import { getAdditiveAllergen } from '../additives/additiveOrigins';
+import { getAdditiveAllergen } from '../additives/additiveSources';
 import type { AdditiveMatch } from '../additives/findAdditives';
 import { startsIngredient } from '../parser/boundaries';
 import { hasClass, isFoodWord } from '../terms/wordClasses';
@@ -36,8 +36,8 @@ function hasSublist(words: readonly Word[], { last }: WordRange): boolean {
   const start = following[startIndex];
   if (start?.boundary !== 'open' && start?.boundary !== 'colon') return false;
   for (const word of following.slice(startIndex)) {
-    if (word.depth < start.depth || hasClass(word, '@prose')) return false;
-    if (isFoodWord(word) && !hasClass(word, '@nutrient')) return true;
+    if (word.depth < start.depth || hasClass(word, 'prose')) return false;
+    if (isFoodWord(word) && !hasClass(word, 'nutrient')) return true;
   }
   return false;
 }
@@ -62,7 +62,7 @@ export function findAllergens(
     if (match.category !== 'allergen' && (isDenied || hasSublist(words, match)))
       return null;
     const derivative = words[match.first]?.derivative;
-    if (derivative === match.value || (isDenied && hasClass(word, '@oat')))
+    if (derivative === match.value || (isDenied && hasClass(word, 'oat')))
       return 'derivative';
     if (derivative === 'flavouring' || match.category === 'possibleAllergen')
       return 'possible';
@@ -70,7 +70,7 @@ export function findAllergens(
   }
 
   const allergens: AllergenMatch[] = [];
-  for (const match of matches) {
+  matches.forEach(match => {
     const basis =
       ALLERGEN_CATEGORIES.includes(match.category) && getBasis(match);
     if (basis)
@@ -80,7 +80,7 @@ export function findAllergens(
         first: match.first,
         last: match.last,
       });
-  }
+  });
   for (const { code, first, last } of additives) {
     const allergen = getAdditiveAllergen(code);
     const basis =

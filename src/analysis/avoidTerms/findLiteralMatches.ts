@@ -1,5 +1,6 @@
+import type { ParsedList } from '../../types/ingredientList.type';
 import type { TextMatch } from '../../types/text.type';
-import { expandLigatures, foldCharacters } from '../parser/foldCharacters';
+import { expandLigatures, hasLigatures } from '../parser/foldCharacters';
 
 /** A text prepared for substring search. */
 export interface SearchText {
@@ -17,13 +18,17 @@ function normalizeSequence(sequence: string): string {
   return expandLigatures(sequence).replace(/\n+/g, ' ').replace(/’/g, "'");
 }
 
-/** `text` is the result of `cleanText`. */
-export function createSearchText(text: string): SearchText {
-  const sequences = foldCharacters(text).split(RESIZED_SEQUENCE);
+export function createSearchText({ text, foldedText }: ParsedList): SearchText {
+  const isPlain =
+    !foldedText.includes('\n') &&
+    !foldedText.includes('’') &&
+    !hasLigatures(foldedText);
+  if (isPlain)
+    return { original: text, folded: foldedText, originalIndexes: null };
+
+  const sequences = foldedText.split(RESIZED_SEQUENCE);
   const normalized = sequences.map(normalizeSequence);
   const folded = normalized.join('');
-  if (sequences.length === 1)
-    return { original: text, folded, originalIndexes: null };
 
   const originalIndexes: number[] = [];
   let start = 0;

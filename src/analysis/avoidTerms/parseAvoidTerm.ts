@@ -1,5 +1,5 @@
 import { readText } from '../readText';
-import { isContentWord, isFoodWord } from '../terms/wordClasses';
+import { isContentWord, isFoodWord, isNumeric } from '../terms/wordClasses';
 import { createSearchText } from './findLiteralMatches';
 
 export interface AvoidTerm {
@@ -23,7 +23,7 @@ function computeAvoidTerm(term: string): AvoidTerm {
       !additives.some(({ first, last }) => index >= first && index <= last),
   );
   return {
-    foldedText: createSearchText(list.text).folded,
+    foldedText: createSearchText(list).folded,
     additiveCodes: isQualified ? [] : additives.map(match => match.code),
   };
 }
@@ -40,6 +40,7 @@ export function namesAdditive(
   code: string,
 ): boolean {
   return additiveCodes.some(
-    termCode => code === termCode || code.replace(/[a-z]$/, '') === termCode,
+    termCode =>
+      code.startsWith(termCode) && !isNumeric(code.slice(termCode.length)),
   );
 }

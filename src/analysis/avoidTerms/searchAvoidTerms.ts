@@ -65,7 +65,7 @@ export function searchAvoidTerms(
   const readings = lists.concat(translations);
   const targets = readings.map(reading => ({
     reading,
-    searchText: createSearchText(reading.list.text),
+    searchText: createSearchText(reading.list),
   }));
   const taggedCodes = records.flatMap(record => record.additives);
 

@@ -1,6 +1,6 @@
 import type { WordRange } from '../../types/ingredientList.type';
 import type { Allergen, Diet } from '../../types/profile.type';
-import { getAdditiveOrigin } from '../additives/additiveOrigins';
+import { getAdditiveOrigin } from '../additives/additiveSources';
 import type { TextReading } from '../readText';
 
 export type IngredientDiet = Exclude<Diet, 'keto'>;
@@ -47,18 +47,19 @@ export function findDietConflicts({
       });
   }
 
-  for (const match of allergens) {
+  allergens.forEach(match => {
     if (match.basis !== 'precaution')
       addConflict(
         ALLERGEN_ORIGINS[match.allergen],
         match,
         match.basis !== 'possible',
       );
-  }
-  for (const match of additives)
-    addConflict(getAdditiveOrigin(match.code), match, true);
-  for (const match of list.matches) {
-    if (match.category !== 'origin') continue;
+  });
+  additives.forEach(match =>
+    addConflict(getAdditiveOrigin(match.code), match, true),
+  );
+  list.matches.forEach(match => {
+    if (match.category !== 'origin') return;
     const word = list.words[match.last];
     if (word?.presence === 'listed') {
       addConflict(
@@ -70,6 +71,6 @@ export function findDietConflicts({
       // "Vegetable oil (may contain palm)" names a possible ingredient, not a trace.
       addConflict(match.value, match, false);
     }
-  }
+  });
   return conflicts.sort((left, right) => left.first - right.first);
 }

@@ -45,8 +45,7 @@ function hasOnlyCulinaryIngredients(
         (!word.entry && isContentWord(word));
     }
     const nextWord = words[index + 1];
-    if (!startsIngredient(nextWord) && !hasClass(nextWord, '@and'))
-      return false;
+    if (!startsIngredient(nextWord) && !hasClass(nextWord, 'and')) return false;
     const isOtherFood = isFood && !isCulinary;
     hasCulinaryIngredient ||= isCulinary;
     isCulinary = false;
@@ -74,7 +73,9 @@ export function estimateNovaGroup({
     .concat(additives.map(({ code }) => getAdditiveGroup(code)));
   if (groups.includes(4)) return 4;
 
-  const isCulinary = hasOnlyCulinaryIngredients(list, markers);
+  const isCulinary =
+    markers.every(match => match.value !== 'processed_food') &&
+    hasOnlyCulinaryIngredients(list, markers);
   if (groups.includes(3) && !isCulinary) return 3;
   if (!isWellKnown(list)) return null;
   return isCulinary ? 2 : 1;

@@ -1,7 +1,7 @@
+import type { Additive } from '../../types/additive.type';
 import type { NovaReason } from '../../types/evaluation.type';
 import type { LocalizedText } from '../../types/locale.type';
 import type { NovaGroup, Product } from '../../types/product.type';
-import { getAdditive } from '../additiveCatalog';
 import type { TextReading } from '../readText';
 import {
   findMarkerMatches,
@@ -13,7 +13,7 @@ const GENERIC_ADDITIVE_NAME: LocalizedText = { en: 'additive', es: 'aditivo' };
 
 /** The class that the label gives the additive, or else its usual function. */
 function getClassName(
-  code: string,
+  { code, functionName }: Additive,
   group: NovaGroup,
   { additives }: TextReading,
 ): LocalizedText {
@@ -22,7 +22,7 @@ function getClassName(
   )?.additiveClass;
   const marker = additiveClass ? NOVA_MARKERS[additiveClass] : undefined;
   if (marker?.group === group) return marker.name;
-  const { en, es } = getAdditive(code).functionName ?? GENERIC_ADDITIVE_NAME;
+  const { en, es } = functionName ?? GENERIC_ADDITIVE_NAME;
   return { en: en.toLowerCase(), es: es.toLowerCase() };
 }
 
@@ -31,7 +31,7 @@ export function explainNovaGroup(
   group: NovaGroup,
   product: Product,
   reading: TextReading,
-  additiveCodes: readonly string[],
+  additives: readonly Additive[],
 ): NovaReason[] {
   if (group < 3) return [];
   const reasons = new Map<string, NovaReason>();
@@ -41,9 +41,10 @@ export function explainNovaGroup(
     return reason;
   }
 
-  for (const code of additiveCodes) {
-    if (getAdditiveGroup(code) === group)
-      addReason(getClassName(code, group, reading)).additiveCodes.push(code);
+  for (const additive of additives) {
+    if (getAdditiveGroup(additive.code) !== group) continue;
+    const reason = addReason(getClassName(additive, group, reading));
+    reason.additiveCodes.push(additive.code);
   }
   const textMarkers = findMarkerMatches(reading.list).map(
     match => NOVA_MARKERS[match.value],

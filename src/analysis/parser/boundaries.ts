@@ -16,8 +16,10 @@ const MAX_INTEGER_DIGITS = 2;
 
 /** Whether `text` separates its ingredients with line ends instead of commas. */
 export function isLineSeparated(text: string): boolean {
+  if (!text.includes(',')) return true;
+  if (!text.includes('\n')) return false;
   const commaCount = text.split(',').length - 1;
-  return commaCount === 0 || 2 * commaCount < text.split('\n').length - 1;
+  return 2 * commaCount < text.split('\n').length - 1;
 }
 
 function isDecimalMark(
@@ -40,12 +42,13 @@ export function classifyBoundary(
   text: string,
   splitsLines: boolean,
 ): Boundary {
-  if (gap === ' ' || gap === '') return 'none';
-  if (gap === ', ') return 'separator';
+  if (gap === '' || gap === '-' || gap === "'") return 'none';
+  if (gap === ', ' || gap === '), ') return 'separator';
+  if (gap === ' (') return 'open';
   if (isDecimalMark(gap, previous.token.word, text)) return 'none';
 
   const isAbbreviated =
-    gap.startsWith('.') && hasClass(previous, '@abbreviation');
+    gap.startsWith('.') && hasClass(previous, 'abbreviation');
   const punctuation = isAbbreviated ? gap.slice(1) : gap;
   const rule = BOUNDARY_PATTERNS.find(({ pattern }) =>
     pattern.test(punctuation),
@@ -56,6 +59,7 @@ export function classifyBoundary(
 
 /** The bracket depth after `gap`. A closing bracket without an opening one is ignored. */
 export function getDepthAfter(gap: string, depth: number): number {
+  if (gap === ', ') return depth;
   let result = depth;
   for (let index = 0; index < gap.length; index++) {
     const character = gap[index];

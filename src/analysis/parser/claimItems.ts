@@ -54,8 +54,8 @@ function isSkipped(
   )
     return true;
   return (
-    hasClass(word, '@filler') &&
-    (!termsByWord.has(index) || hasClass(nextWord, '@of'))
+    hasClass(word, 'filler') &&
+    (!termsByWord.has(index) || hasClass(nextWord, 'of'))
   );
 }
 
@@ -85,7 +85,7 @@ function canBeDenied(
   return (
     termsByWord.has(index) ||
     isFoodWord(words[index]) ||
-    hasClass(words[index], '@inci')
+    hasClass(words[index], 'inci')
   );
 }
 
@@ -97,8 +97,8 @@ export function findNextItem(
 ): { end: number; link: 'comma' | 'and' | 'nor' } | null {
   const boundary = getBoundary(context, index, direction);
   const neighbour = context.words[index + direction];
-  const isNor = hasClass(neighbour, '@nor');
-  const hasLinkWord = isNor || hasClass(neighbour, '@and');
+  const isNor = hasClass(neighbour, 'nor');
+  const hasLinkWord = isNor || hasClass(neighbour, 'and');
   const isLinked =
     boundary === 'separator' ||
     boundary === 'conjunction' ||

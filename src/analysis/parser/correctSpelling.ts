@@ -1,5 +1,6 @@
 import type { LexiconEntry } from '../../types/term.type';
 import { AFFIX_LENGTH, findEntry, type Lexicon } from '../terms/lexicon';
+import { CLASS_BITS } from '../terms/wordClasses';
 
 const MAX_WORD_LENGTH = 32;
 const MIN_CONFUSION_LENGTH = 3;
@@ -9,39 +10,42 @@ const MIN_PLAIN_WORD_LENGTH = 6;
 const MIN_TERM_LENGTH = 8;
 
 /** What OCR or a wrong encoding produces, and the letters that it can stand for. */
-const CONFUSIONS: readonly { read: string; printed: string[] }[] = [
-  { read: '0', printed: ['o'] },
-  { read: '1', printed: ['i', 'l'] },
-  { read: '5', printed: ['s'] },
-  { read: 'l', printed: ['i'] },
-  { read: 'i', printed: ['l'] },
-  { read: 'q', printed: ['g'] },
-  { read: 'rn', printed: ['m'] },
-  { read: 'vv', printed: ['w'] },
-  { read: '\ufffd', printed: ['a', 'e', 'i', 'o', 'u', 'c', 'n', 'oe', 'ss'] },
-];
+const CONFUSIONS: Record<string, string[]> = {
+  0: ['o'],
+  1: ['i', 'l'],
+  5: ['s'],
+  l: ['i'],
+  i: ['l'],
+  q: ['g'],
+  rn: ['m'],
+  vv: ['w'],
+  '\ufffd': ['a', 'e', 'i', 'o', 'u', 'c', 'n', 'oe', 'ss'],
+};
+const MISREADINGS = Object.keys(CONFUSIONS);
 
 function undoConfusion(
   lexicon: Lexicon,
   text: string,
   languageMask: number,
 ): LexiconEntry | null {
-  for (const { read, printed } of CONFUSIONS) {
-    for (
-      let index = text.indexOf(read);
-      index !== -1;
-      index = text.indexOf(read, index + 1)
-    ) {
-      for (const letters of printed) {
-        const entry = findEntry(
-          lexicon,
-          text.slice(0, index) + letters + text.slice(index + read.length),
-        );
-        if (entry && entry.languageMask & languageMask) return entry;
-      }
+  const variants: string[] = [];
+  MISREADINGS.forEach(misreading => {
+    let index = text.indexOf(misreading);
+    while (index !== -1) {
+      const [before, after] = [
+        text.slice(0, index),
+        text.slice(index + misreading.length),
+      ];
+      CONFUSIONS[misreading]?.forEach(letters =>
+        variants.push(before + letters + after),
+      );
+      index = text.indexOf(misreading, index + 1);
     }
-  }
-  return null;
+  });
+  const knownVariant = variants.find(variant =>
+    findEntry(lexicon, variant, languageMask),
+  );
+  return knownVariant ? findEntry(lexicon, knownVariant, languageMask) : null;
 }
 
 /** One inserted, deleted or replaced letter, or two adjacent letters swapped. */
@@ -56,10 +60,12 @@ function isOneEditApart(left: string, right: string): boolean {
 }
 
 /** A short rare term ("congre") is more often a real word ("contre") than a misreading. */
-function isEditTarget({ word, keys }: LexiconEntry): boolean {
-  if (word.length >= MIN_TERM_LENGTH || keys.includes('@correctable'))
+function isEditTarget({ word, classMask }: LexiconEntry): boolean {
+  if (word.length >= MIN_TERM_LENGTH || classMask & CLASS_BITS.correctable)
     return true;
-  return word.length >= MIN_PLAIN_WORD_LENGTH && !keys.includes('@alert');
+  return (
+    word.length >= MIN_PLAIN_WORD_LENGTH && !(classMask & CLASS_BITS.alert)
+  );
 }
 
 function findSimilarEntry(
@@ -67,17 +73,13 @@ function findSimilarEntry(
   text: string,
   languageMask: number,
 ): LexiconEntry | undefined {
-  for (const entry of candidates ?? []) {
-    const lengthDifference = entry.word.length - text.length;
-    if (
-      !(entry.languageMask & languageMask) ||
-      lengthDifference > 1 ||
-      lengthDifference < -1
-    )
-      continue;
-    if (isOneEditApart(entry.word, text) && isEditTarget(entry)) return entry;
-  }
-  return undefined;
+  return candidates?.find(
+    entry =>
+      entry.languageMask & languageMask &&
+      Math.abs(entry.word.length - text.length) <= 1 &&
+      isOneEditApart(entry.word, text) &&
+      isEditTarget(entry),
+  );
 }
 
 /** The word of a language in `languageMask` that the unknown word `text` is a misreading of. */

@@ -55,18 +55,19 @@ function findInlineSeriesEnd(
 }
 
 /**
- * Commas continue a claim only in a series that fills its sentence and has a
- * colon or a conjunction: "wheat, milk and egg free", but not "milk, gluten free".
+ * Commas continue a claim only in a series that fills its sentence and is
+ * announced by its cue or has a conjunction: "wheat, milk and egg free", but
+ * not "milk, gluten free".
  */
 function findStandaloneSeriesEnd(
   context: ClaimContext,
   firstEnd: number,
   direction: Direction,
-  hasColon: boolean,
+  isAnnounced: boolean,
 ): number {
   let endBeforeComma: number | null = null;
   let end = firstEnd;
-  let isSeries = hasColon;
+  let isSeries = isAnnounced;
   while (Math.abs(end - firstEnd) < MAX_SCOPE_LENGTH) {
     const item = findNextItem(context, end, direction);
     if (!item) break;
@@ -93,12 +94,14 @@ export function findClaimScope(
 
   const isStandalone = isClauseEnd(context, farEdge, direction === 1 ? -1 : 1);
   const firstEnd = findItemEnd(context, nearEdge, direction);
+  const followsSentence =
+    cue.first > 0 && context.words[cue.first]?.boundary === 'sentence';
   const end = isStandalone
     ? findStandaloneSeriesEnd(
         context,
         firstEnd,
         direction,
-        boundary === 'colon',
+        boundary === 'colon' || followsSentence,
       )
     : findInlineSeriesEnd(context, firstEnd, direction);
   return direction === 1

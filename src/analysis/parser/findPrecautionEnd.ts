@@ -34,7 +34,7 @@ function isAllergenSentence(
     const word = words[index];
     if (!word || (index > start && word.boundary === 'sentence')) return true;
     const isConnective =
-      isLinkWord(word) || hasClass(word, '@and') || hasClass(word, '@filler');
+      isLinkWord(word) || hasClass(word, 'and') || hasClass(word, 'filler');
     if (!isConnective && !allergenIndexes.has(index)) return false;
   }
 }

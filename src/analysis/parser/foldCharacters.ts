@@ -4,14 +4,22 @@ const NON_ASCII = /[\u0080-\uffff]/g;
 const LIGATURE = /[ßœæ]/g;
 const LIGATURE_LETTERS: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae' };
 
+const foldedCharacters: Record<string, string> = {};
+
 function foldCharacter(character: string): string {
-  const folded = foldText(character);
+  const folded = (foldedCharacters[character] ??= foldText(character));
   return folded.length === 1 ? folded : character;
 }
 
 /** Like `foldText`, but an index into the result is also an index into `text`. */
 export function foldCharacters(text: string): string {
   return text.replace(NON_ASCII, foldCharacter).toLowerCase();
+}
+
+export function hasLigatures(foldedText: string): boolean {
+  return Object.keys(LIGATURE_LETTERS).some(ligature =>
+    foldedText.includes(ligature),
+  );
 }
 
 export function expandLigatures(foldedText: string): string {

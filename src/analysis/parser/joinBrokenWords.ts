@@ -1,6 +1,7 @@
 import type { Word } from '../../types/ingredientList.type';
+import { ANY_LANGUAGE_MASK, COMPOUND_LANGUAGE_MASK } from '../terms/languages';
 import { findEntry, type Lexicon } from '../terms/lexicon';
-import { hasClass, isNumeric } from '../terms/wordClasses';
+import { hasClass } from '../terms/wordClasses';
 import { splitCompound } from './splitCompound';
 
 const HYPHEN = /^ ?-\s?$/;
@@ -8,25 +9,28 @@ const MIN_JOINED_LENGTH = 4;
 
 function isBrokenWord(
   lexicon: Lexicon,
-  gap: string,
+  text: string,
   left: Word,
   right: Word,
 ): boolean {
   const areBothKnown = left.entry !== null && right.entry !== null;
-  if (gap === ', ' || (gap === ' ' && areBothKnown)) return false;
-  if (isNumeric(left.token.word) || isNumeric(right.token.word)) return false;
+  const { end } = left.token;
+  if (right.boundary === 'separator' || (areBothKnown && text[end] === ' '))
+    return false;
+  if (hasClass(left, 'numeral') || hasClass(right, 'numeral')) return false;
+  const gap = text.slice(end, right.token.start);
   const isHyphenated = HYPHEN.test(gap);
   if (!isHyphenated && gap !== ' ' && gap !== '\n') return false;
-  if (gap === ' - ' && areBothKnown) return false;
+  if (!isHyphenated && areBothKnown) return false;
 
   const joined = left.token.word + right.token.word;
   if (joined.length < MIN_JOINED_LENGTH) return false;
-  if (findEntry(lexicon, joined)) return true;
+  if (findEntry(lexicon, joined, ANY_LANGUAGE_MASK)) return true;
   // "Weizen- und Roggenmehl" has a suspended hyphen.
-  if (!isHyphenated || gap === '-' || hasClass(right, '@and')) return false;
+  if (!isHyphenated || gap === '-' || hasClass(right, 'and')) return false;
   return (
     (gap === '-\n' && !areBothKnown) ||
-    splitCompound(lexicon, joined, lexicon.compoundLanguageMask) !== null
+    splitCompound(lexicon, joined, COMPOUND_LANGUAGE_MASK) !== null
   );
 }
 
@@ -38,19 +42,17 @@ export function joinBrokenWords(
 ): Word[] {
   const result: Word[] = [];
   let left: Word | undefined;
-  for (const word of words) {
+  words.forEach(word => {
     const { token } = word;
-    if (
-      left &&
-      isBrokenWord(lexicon, text.slice(left.token.end, token.start), left, word)
-    ) {
+    if (left && isBrokenWord(lexicon, text, left, word)) {
       left.token.word += token.word;
       left.token.end = token.end;
-      left.entry = findEntry(lexicon, left.token.word);
+      left.entry = findEntry(lexicon, left.token.word, ANY_LANGUAGE_MASK);
+      left.classMask = left.entry?.classMask ?? 0;
     } else {
       left = word;
       result.push(word);
     }
-  }
+  });
   return result;
 }

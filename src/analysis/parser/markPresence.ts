@@ -45,12 +45,12 @@ export function markPresence(
   // "We cannot guarantee that it is nut-free" is a precaution, not a claim.
   let disclaimerEnd = -1;
 
-  for (const cue of matches) {
+  matches.forEach(cue => {
     if (
       cue.category !== 'statement' ||
       words[cue.first]?.presence === 'negated'
     )
-      continue;
+      return;
     const claim = CLAIMS[cue.value];
     if (claim && cue.first > disclaimerEnd) {
       claimContext ??= createClaimContext(words, matches);
@@ -68,5 +68,5 @@ export function markPresence(
       }
       if (cue.value === 'disclaimer') disclaimerEnd = precautionEnd;
     }
-  }
+  });
 }

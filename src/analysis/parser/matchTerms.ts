@@ -17,13 +17,18 @@ const BOUNDARY_SYMBOLS: Partial<Record<Boundary, string>> = {
   close: ')',
 };
 
-function crossBoundary(
-  node: TrieNode,
-  boundary: Boundary,
-): TrieNode | undefined {
-  if (boundary === 'none') return node;
-  const symbol = BOUNDARY_SYMBOLS[boundary];
-  return symbol ? node.children?.get(symbol) : undefined;
+const UNKNOWN_KEYS = ['@unknown'];
+
+/** Keeps `candidates` ordered by first word, then longest first. */
+function insertCandidate(candidates: Candidate[], candidate: Candidate): void {
+  let index = candidates.length;
+  while (index > 0) {
+    const previous = candidates[index - 1];
+    if (previous?.first !== candidate.first || previous.last >= candidate.last)
+      break;
+    candidates[index--] = previous;
+  }
+  candidates[index] = candidate;
 }
 
 /** Every occurrence of a pattern in `words`, by first word, then longest first. */
@@ -33,45 +38,52 @@ export function matchTerms(
 ): Candidate[] {
   const candidates: Candidate[] = [];
 
-  function addCandidate(
-    meaning: TermMeaning,
+  function addCandidates(
+    meanings: TermMeaning[],
     first: number,
     last: number,
   ): void {
-    const { category, value } = meaning;
-    const candidate = { category, value, first, last, meaning };
-    let index = candidates.length;
-    while (index > 0) {
-      const previous = candidates[index - 1];
-      if (previous?.first !== first || previous.last >= last) break;
-      candidates[index--] = previous;
-    }
-    candidates[index] = candidate;
+    meanings.forEach(meaning => {
+      const { category, value } = meaning;
+      insertCandidate(candidates, { category, value, first, last, meaning });
+    });
   }
 
-  function visitNode(node: TrieNode, first: number, last: number): void {
-    node.meanings?.forEach(meaning => addCandidate(meaning, first, last));
-    const nextWord = words[last + 1];
-    const parent = nextWord && crossBoundary(node, nextWord.boundary);
-    if (parent) followEdges(parent, first, last + 1);
+  function visitNode(
+    { meanings, children }: TrieNode,
+    first: number,
+    last: number,
+  ): void {
+    if (meanings) addCandidates(meanings, first, last);
+    const nextWord = children && words[last + 1];
+    if (!nextWord) return;
+    if (nextWord.boundary === 'none')
+      return followEdges(children, nextWord, first, last + 1);
+
+    const symbol = BOUNDARY_SYMBOLS[nextWord.boundary];
+    const symbolNode = symbol ? children.get(symbol) : undefined;
+    if (symbolNode?.meanings) addCandidates(symbolNode.meanings, first, last);
+    if (symbolNode?.children)
+      followEdges(symbolNode.children, nextWord, first, last + 1);
   }
 
   function followEdges(
-    { children }: TrieNode,
+    edges: Map<string, TrieNode>,
+    word: Word,
     first: number,
     index: number,
   ): void {
-    if (!children) return;
-    for (const key of words[index]?.entry?.keys ?? []) {
-      const child = children.get(key);
-      if (child) visitNode(child, first, index);
+    const keys = word.entry ? word.entry.keys : UNKNOWN_KEYS;
+    for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+      const node = edges.get(keys[keyIndex] as string);
+      if (node) visitNode(node, first, index);
     }
-    const wildcardChild = children.get('*');
-    if (wildcardChild) visitNode(wildcardChild, first, index);
+    const wildcardNode = index > first && edges.get('*');
+    if (wildcardNode) visitNode(wildcardNode, first, index);
   }
 
-  for (let index = 0; index < words.length; index++) {
-    followEdges(trie, index, index);
-  }
+  words.forEach((word, index) => {
+    if (trie.children) followEdges(trie.children, word, index, index);
+  });
   return candidates;
 }

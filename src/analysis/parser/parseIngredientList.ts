@@ -11,6 +11,7 @@ import { MAX_INGREDIENTS_LENGTH } from '../limits';
 import { getTermIndex } from '../terms/termIndex';
 import { startsIngredient } from './boundaries';
 import { cleanText } from './cleanText';
+import { foldCharacters } from './foldCharacters';
 import { markPresence } from './markPresence';
 import { matchTerms } from './matchTerms';
 import { readWords } from './readWords';
@@ -20,7 +21,7 @@ import { selectMatches } from './selectMatches';
 export interface ParseOptions {
   /** Detected from the text when omitted. */
   kind?: ProductKind;
-  /** ISO 639-1 code. It only decides between languages that fit the text equally. */
+  /** ISO 639-1 code. It breaks ties between languages, and an unreadable one makes recognition stricter. */
   languageHint?: string | null;
   /** Whether an unknown word is read as a listed word one edit away. Default: true. */
   allowsEdits?: boolean;
@@ -50,10 +51,10 @@ function markDerivatives(
   words: readonly Word[],
   matches: readonly TermMatch[],
 ): void {
-  for (const { category, value, first, last } of matches) {
-    if (category !== 'derivative') continue;
+  matches.forEach(({ category, value, first, last }) => {
+    if (category !== 'derivative') return;
     for (const word of words.slice(first, last + 1)) word.derivative = value;
-  }
+  });
 }
 
 function getStatus(
@@ -77,7 +78,8 @@ export function parseIngredientList(
   const { lexicon, trie } = getTermIndex();
   const { languageHint, allowsEdits = true } = options;
   const text = cleanText(rawText.slice(0, MAX_INGREDIENTS_LENGTH));
-  const words = readWords(lexicon, text, allowsEdits);
+  const foldedText = foldCharacters(text);
+  const words = readWords(lexicon, foldedText, allowsEdits);
   const kind = options.kind ?? (isInciList(words) ? 'cosmetic' : 'food');
   const matches = selectMatches(matchTerms(trie, words), {
     words,
@@ -87,9 +89,14 @@ export function parseIngredientList(
   markPresence(words, matches);
   markDerivatives(words, matches);
 
+  let ingredients: Ingredient[] | undefined;
   return {
     text,
-    ingredients: groupIngredients(text, words),
+    foldedText,
+    // Only the rules for cosmetics read it.
+    get ingredients() {
+      return (ingredients ??= groupIngredients(text, words));
+    },
     status: getStatus(rawText, words, matches, languageHint),
     kind,
     words,

@@ -4,21 +4,16 @@ import type {
   WordRange,
 } from '../../types/ingredientList.type';
 import type { TextMatch } from '../../types/text.type';
-import {
-  hasClass,
-  isIngredientWord,
-  isLinkWord,
-  isNumeric,
-} from '../terms/wordClasses';
+import { hasClass, isIngredientWord, isLinkWord } from '../terms/wordClasses';
 
 /** Words quoted on each side of a term. It matters in text without separators. */
 const MAX_CONTEXT_WORDS = 4;
 
 function belongsToName(word: Word): boolean {
   if (
-    isNumeric(word.token.word) ||
-    hasClass(word, '@and') ||
-    hasClass(word, '@prose')
+    hasClass(word, 'numeral') ||
+    hasClass(word, 'and') ||
+    hasClass(word, 'prose')
   )
     return false;
   return !word.entry || isLinkWord(word) || isIngredientWord(word);

@@ -1,8 +1,11 @@
-import type { Word } from '../../types/ingredientList.type';
+import type { Boundary, Word } from '../../types/ingredientList.type';
 import type { LexiconEntry } from '../../types/term.type';
-import { detectLanguageMaskAround } from '../terms/languages';
+import {
+  ANY_LANGUAGE_MASK,
+  COMPOUND_LANGUAGE_MASK,
+  detectLanguageMaskAround,
+} from '../terms/languages';
 import { findEntry, type Lexicon } from '../terms/lexicon';
-import { isNumeric } from '../terms/wordClasses';
 import { classifyBoundary, getDepthAfter, isLineSeparated } from './boundaries';
 import { correctSpelling } from './correctSpelling';
 import { joinBrokenWords } from './joinBrokenWords';
@@ -11,19 +14,31 @@ import { tokenize } from './tokenize';
 
 type Parts = (LexiconEntry | null)[];
 
+const MIN_REPAIRED_LENGTH = 3;
+
 function lookUpTokens(lexicon: Lexicon, text: string): Word[] {
   const splitsLines = isLineSeparated(text);
   let previous: Word | undefined;
+  let previousEnd = 0;
+  let depth = 0;
   return tokenize(text).map(token => {
-    const gap = text.slice(previous?.token.end ?? 0, token.start);
+    const gap = text.slice(previousEnd, token.start);
+    const entry = findEntry(lexicon, token.word, ANY_LANGUAGE_MASK);
+    let boundary: Boundary = 'none';
+    if (gap !== ' ') {
+      boundary = previous
+        ? classifyBoundary(gap, previous, token.word, splitsLines)
+        : 'sentence';
+      depth = getDepthAfter(gap, depth);
+    }
+    previousEnd = token.end;
     previous = {
       token,
-      entry: findEntry(lexicon, token.word),
+      entry,
+      classMask: entry ? entry.classMask : 0,
       isGuessed: false,
-      boundary: previous
-        ? classifyBoundary(gap, previous, token.word, splitsLines)
-        : 'sentence',
-      depth: getDepthAfter(gap, previous?.depth ?? 0),
+      boundary,
+      depth,
       presence: 'listed',
       derivative: null,
     };
@@ -31,54 +46,57 @@ function lookUpTokens(lexicon: Lexicon, text: string): Word[] {
   });
 }
 
+function createPartWords(
+  { token, boundary, depth, presence, derivative }: Word,
+  parts: Parts,
+  isGuessed: boolean,
+): Word[] {
+  return parts.map((entry, index) => ({
+    token,
+    entry,
+    classMask: entry ? entry.classMask : 0,
+    isGuessed,
+    boundary: index === 0 ? boundary : 'none',
+    depth,
+    presence,
+    derivative,
+  }));
+}
+
 /** Replaces each unknown word with the parts that `findParts` returns for it. */
 function resolveUnknownWords(
-  words: readonly Word[],
+  words: Word[],
   isGuessed: boolean,
   findParts: (text: string, index: number) => Parts | null,
 ): Word[] {
-  const result: Word[] = [];
-  words.forEach((word, index) => {
-    const { token, depth, presence, derivative } = word;
+  if (words.every(word => word.entry)) return words;
+  return words.flatMap((word, index) => {
     const parts =
-      word.entry || isNumeric(token.word) ? null : findParts(token.word, index);
-    if (!parts) result.push(word);
-    parts?.forEach((entry, partIndex) => {
-      const boundary = partIndex === 0 ? word.boundary : 'none';
-      result.push({
-        token,
-        entry,
-        isGuessed,
-        boundary,
-        depth,
-        presence,
-        derivative,
-      });
-    });
+      !word.entry &&
+      word.token.word.length >= MIN_REPAIRED_LENGTH &&
+      findParts(word.token.word, index);
+    return parts ? createPartWords(word, parts, isGuessed) : word;
   });
-  return result;
 }
 
 function repairWord(
   lexicon: Lexicon,
   text: string,
   languageMask: number,
-  allowsEdits: boolean,
 ): Parts {
   const parts = splitCompound(
     lexicon,
     text,
-    languageMask & ~lexicon.compoundLanguageMask,
+    languageMask & ~COMPOUND_LANGUAGE_MASK,
   );
   if (parts) return parts;
-  const correction =
-    allowsEdits && correctSpelling(lexicon, text, languageMask);
+  const correction = correctSpelling(lexicon, text, languageMask);
   return correction
     ? [correction]
     : findEmbeddedWords(lexicon, text, languageMask);
 }
 
-/** Looks up each token of `text`. A compound gives one word for each of its parts. */
+/** Looks up each token of the folded `text`. A compound gives one word for each of its parts. */
 export function readWords(
   lexicon: Lexicon,
   text: string,
@@ -90,14 +108,12 @@ export function readWords(
     lookUpTokens(lexicon, text),
   );
   const words = resolveUnknownWords(tokenWords, false, word =>
-    splitCompound(lexicon, word, lexicon.compoundLanguageMask),
+    splitCompound(lexicon, word, COMPOUND_LANGUAGE_MASK),
   );
-  return resolveUnknownWords(words, true, (word, index) =>
-    repairWord(
-      lexicon,
-      word,
-      detectLanguageMaskAround(words, index),
-      allowsEdits,
-    ),
-  );
+  return resolveUnknownWords(words, true, (word, index) => {
+    const languageMask = detectLanguageMaskAround(words, index);
+    return allowsEdits
+      ? repairWord(lexicon, word, languageMask)
+      : findEmbeddedWords(lexicon, word, languageMask);
+  });
 }

@@ -24,7 +24,7 @@ const MIN_INCI_WORD_COUNT = 2;
 export function isInciList(words: readonly Word[]): boolean {
   const inciCount = new Set(
     words
-      .filter(word => !word.isGuessed && hasClass(word, '@inci'))
+      .filter(word => !word.isGuessed && hasClass(word, 'inci'))
       .map(word => word.entry),
   ).size;
   return (
@@ -40,22 +40,24 @@ function namesIngredient(
 ): boolean {
   const statementStart =
     matches.find(match => match.value === 'contains')?.first ?? words.length;
-  const isNutritionTable = words.some(word => hasClass(word, '@nutrition'));
-  const termIndexes = new Set<number>();
-  const declaredIndexes = new Set<number>();
-  for (const { category, first, last } of matches) {
-    if (category === 'statement' || category === 'derivative') continue;
-    const isDeclared = category === 'allergen' && first > statementStart;
-    for (let index = first; index <= last; index++) {
-      (isDeclared ? declaredIndexes : termIndexes).add(index);
-    }
+  const isNutritionTable = words.some(word => hasClass(word, 'nutrition'));
+
+  function isIngredient(word: Word | undefined, index: number): boolean {
+    if (word?.presence !== 'listed') return false;
+    if (index > statementStart && hasClass(word, 'alert')) return false;
+    return !hasClass(word, 'nutrient') || !isNutritionTable;
   }
-  return words.some(
-    (word, index) =>
-      word.presence === 'listed' &&
-      (termIndexes.has(index) || isFoodWord(word) || hasClass(word, '@inci')) &&
-      !declaredIndexes.has(index) &&
-      !(isNutritionTable && hasClass(word, '@nutrient')),
+
+  return (
+    matches.some(
+      ({ category, first }) =>
+        category !== 'statement' && isIngredient(words[first], first),
+    ) ||
+    words.some(
+      (word, index) =>
+        (isFoodWord(word) || hasClass(word, 'inci')) &&
+        isIngredient(word, index),
+    )
   );
 }
 
@@ -73,7 +75,7 @@ export function isRecognisedList(
   let foreignCount = 0;
   let score = 0;
   let bestScore = 0;
-  for (const word of contentWords) {
+  contentWords.forEach(word => {
     if (word.entry && !(word.entry.languageMask & READABLE_LANGUAGE_MASK)) {
       if (isIngredientWord(word)) foreignCount++;
       score = Math.max(0, score - FOREIGN_WORD_PENALTY);
@@ -84,7 +86,7 @@ export function isRecognisedList(
     } else if (score > 0) {
       score--;
     }
-  }
+  });
   const hasForeignWords =
     foreignCount > MAX_FOREIGN_SHARE * contentWords.length;
   const { knownShare, stretchScore } =

@@ -1,7 +1,11 @@
 import type { TermMatch, Word } from '../../types/ingredientList.type';
 import type { ProductKind } from '../../types/product.type';
 import type { TermCategory } from '../../types/term.type';
-import { detectLanguageMaskAround, getLanguageBit } from '../terms/languages';
+import {
+  COMPOUND_LANGUAGE_MASK,
+  detectLanguageMaskAround,
+  getLanguageBit,
+} from '../terms/languages';
 import { hasClass } from '../terms/wordClasses';
 import type { Candidate } from './matchTerms';
 
@@ -23,9 +27,15 @@ const EXCLUSIVE_GROUPS: Partial<Record<TermCategory, string>> = {
 
 function isInOwnLanguage(
   { first, meaning }: Candidate,
-  { words, languageHint }: ListContext,
+  { words, kind, languageHint }: ListContext,
 ): boolean {
-  if (words[first]?.isGuessed) return false;
+  if (
+    words[first]?.isGuessed &&
+    !(meaning.languageBit & COMPOUND_LANGUAGE_MASK)
+  )
+    return false;
+  if (meaning.languageBit === getLanguageBit('inci'))
+    return kind === 'cosmetic';
   const languageMask = detectLanguageMaskAround(words, first);
   const hintedMask = languageMask & getLanguageBit(languageHint);
   return ((hintedMask || languageMask) & meaning.languageBit) !== 0;
@@ -49,10 +59,10 @@ function joinsDeclaredAllergens(
   return (
     words
       .slice(first, last + 1)
-      .every(word => hasClass(word, '@allergen_name')) &&
+      .every(word => hasClass(word, 'allergen_name')) &&
     words
       .slice(cueEnd + 1, first + 1)
-      .every(word => word.boundary !== 'sentence' && hasClass(word, '@alert'))
+      .every(word => word.boundary !== 'sentence' && hasClass(word, 'alert'))
   );
 }
 
@@ -63,18 +73,18 @@ function applyExceptions(
   const ignoredLanguageBit = kind === 'food' ? getLanguageBit('inci') : 0;
   const exceptionsByWord = new Map<number, Candidate[]>();
   let cueEnd: number | null = null;
-  for (const candidate of candidates) {
+  candidates.forEach(candidate => {
     const { isException, languageBit, value } = candidate.meaning;
     if (value === 'contains' || value === 'precaution') cueEnd = candidate.last;
-    if (!isException || languageBit === ignoredLanguageBit) continue;
-    if (joinsDeclaredAllergens(candidate, words, cueEnd)) continue;
+    if (!isException || languageBit === ignoredLanguageBit) return;
+    if (joinsDeclaredAllergens(candidate, words, cueEnd)) return;
     for (let index = candidate.first; index <= candidate.last; index++) {
       exceptionsByWord.set(
         index,
         [candidate].concat(exceptionsByWord.get(index) ?? []),
       );
     }
-  }
+  });
   return candidates.filter(match => {
     if (match.meaning.isException) return false;
     for (let index = match.first; index <= match.last; index++) {
@@ -105,7 +115,7 @@ function removeOverlaps(
       const sharesWords =
         match.first === previous.first &&
         (match.last === previous.last ||
-          hasClass(words[match.last + 1], '@and'));
+          hasClass(words[match.last + 1], 'and'));
       if (exclusiveGroup) return sharesWords;
     }
     previousByGroup[group] = match;

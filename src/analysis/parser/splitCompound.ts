@@ -1,7 +1,10 @@
 import type { LexiconEntry } from '../../types/term.type';
+import { COMPOUND_LANGUAGE_MASK } from '../terms/languages';
 import { AFFIX_LENGTH, findEntry, type Lexicon } from '../terms/lexicon';
+import { CLASS_BITS } from '../terms/wordClasses';
 
 const MIN_COMPOUND_LENGTH = 5;
+const MIN_LAST_PART_LENGTH = 2;
 const MAX_PART_COUNT = 5;
 /** Letters that can join two parts: Schwein-e-fleisch, Ziege-n-milch. */
 const LINKING_ELEMENTS = ['s', 'n', 'e', 'en', 'er', 'es'];
@@ -16,7 +19,8 @@ function canBePart(
 ): entry is LexiconEntry {
   if (!entry || !(entry.languageMask & languageMask)) return false;
   return (
-    entry.word.length >= AFFIX_LENGTH || entry.keys.includes('@short_part')
+    entry.word.length >= AFFIX_LENGTH ||
+    (entry.classMask & CLASS_BITS.short_part) !== 0
   );
 }
 
@@ -42,27 +46,54 @@ function splitRemainder(
   languageMask: number,
   partCount: number,
 ): LexiconEntry[] | null {
-  const entry = findEntry(lexicon, text);
-  if (text.length > 1 && canBePart(entry, languageMask)) return [entry];
-  if (partCount === MAX_PART_COUNT) return null;
+  if (text.length < MIN_LAST_PART_LENGTH) return null;
+  const entry = findEntry(lexicon, text, languageMask);
+  if (canBePart(entry, languageMask)) return [entry];
+  return partCount < MAX_PART_COUNT
+    ? splitText(lexicon, text, languageMask, partCount)
+    : null;
+}
 
+function splitLinkedRemainder(
+  lexicon: Lexicon,
+  text: string,
+  languageMask: number,
+  partCount: number,
+): LexiconEntry[] | null {
+  if (!languageMask) return null;
+  for (const element of LINKING_ELEMENTS.filter(letters =>
+    text.startsWith(letters),
+  )) {
+    const parts = splitRemainder(
+      lexicon,
+      text.slice(element.length),
+      languageMask,
+      partCount,
+    );
+    if (parts) return parts;
+  }
+  return null;
+}
+
+/** Tries the longest first part first. `partCount` includes that part. */
+function splitText(
+  lexicon: Lexicon,
+  text: string,
+  languageMask: number,
+  partCount: number,
+): LexiconEntry[] | null {
   for (const part of findLeadingParts(lexicon, text, languageMask)) {
     const sharedMask = part.languageMask & languageMask;
     const remainder = text.slice(part.word.length);
-    let parts = splitRemainder(lexicon, remainder, sharedMask, partCount + 1);
-    const compoundMask = sharedMask & lexicon.compoundLanguageMask;
-    if (compoundMask && part.word.length >= AFFIX_LENGTH) {
-      for (const element of LINKING_ELEMENTS) {
-        if (parts || !remainder.startsWith(element)) continue;
-        parts = splitRemainder(
-          lexicon,
-          remainder.slice(element.length),
-          compoundMask,
-          partCount + 1,
-        );
-      }
-    }
-    if (parts) return [part, ...parts];
+    const parts =
+      splitRemainder(lexicon, remainder, sharedMask, partCount + 1) ??
+      splitLinkedRemainder(
+        lexicon,
+        remainder,
+        sharedMask & COMPOUND_LANGUAGE_MASK,
+        partCount + 1,
+      );
+    if (parts) return [part].concat(parts);
   }
   return null;
 }
@@ -76,8 +107,14 @@ export function splitCompound(
   text: string,
   languageMask: number,
 ): LexiconEntry[] | null {
-  if (text.length < MIN_COMPOUND_LENGTH) return null;
-  return splitRemainder(lexicon, text, languageMask, 1);
+  if (!languageMask || text.length < MIN_COMPOUND_LENGTH) return null;
+  return splitText(lexicon, text, languageMask, 1);
+}
+
+function getMinEmbeddedLength(languageMask: number): number {
+  return languageMask & COMPOUND_LANGUAGE_MASK
+    ? MIN_EMBEDDED_COMPOUND_LENGTH
+    : MIN_EMBEDDED_LENGTH;
 }
 
 function findEmbeddedWord(
@@ -90,13 +127,9 @@ function findEmbeddedWord(
     .get(text.slice(index, index + AFFIX_LENGTH))
     ?.find(entry => {
       const sharedMask = entry.languageMask & languageMask;
-      const minLength =
-        sharedMask & lexicon.compoundLanguageMask
-          ? MIN_EMBEDDED_COMPOUND_LENGTH
-          : MIN_EMBEDDED_LENGTH;
       return (
         sharedMask &&
-        entry.word.length >= minLength &&
+        entry.word.length >= getMinEmbeddedLength(sharedMask) &&
         text.startsWith(entry.word, index)
       );
     });
@@ -109,9 +142,10 @@ export function findEmbeddedWords(
   languageMask: number,
 ): (LexiconEntry | null)[] {
   const parts: (LexiconEntry | null)[] = [];
+  const minLength = getMinEmbeddedLength(languageMask);
   let index = 0;
   while (index < text.length) {
-    const fits = index + MIN_EMBEDDED_COMPOUND_LENGTH <= text.length;
+    const fits = index + minLength <= text.length;
     const entry = fits
       ? findEmbeddedWord(lexicon, text, index, languageMask)
       : undefined;

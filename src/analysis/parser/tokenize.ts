@@ -1,5 +1,5 @@
 import type { Token } from '../../types/ingredientList.type';
-import { expandLigatures, foldCharacters } from './foldCharacters';
+import { expandLigatures, hasLigatures } from './foldCharacters';
 
 /** Folded letters of any script, and U+FFFD, which stands for a lost letter. */
 const LETTER =
@@ -10,15 +10,15 @@ const TOKEN = new RegExp(
   'g',
 );
 
-export function tokenize(text: string): Token[] {
-  const folded = foldCharacters(text);
-  const hasLigatures = expandLigatures(folded) !== folded;
+/** `folded` is the result of `foldCharacters`. */
+export function tokenize(folded: string): Token[] {
+  const needsExpansion = hasLigatures(folded);
   let end = 0;
   return (folded.match(TOKEN) ?? []).map(word => {
     const start = folded.indexOf(word, end);
     end = start + word.length;
     return {
-      word: hasLigatures ? expandLigatures(word) : word,
+      word: needsExpansion ? expandLigatures(word) : word,
       start,
       end,
       presence: 'listed',

@@ -1,36 +1,52 @@
 import { LANGUAGE_TERMS } from '../../data/terms';
 import type { Word } from '../../types/ingredientList.type';
+import type { LanguageTerms } from '../../types/term.type';
 
 const CONTEXT_WORD_COUNT = 8;
+const LANGUAGE_BITS = new Map(
+  LANGUAGE_TERMS.map(({ code }, index) => [code, 1 << index]),
+);
 
+function createLanguageMask(
+  isIncluded: (language: LanguageTerms) => boolean,
+): number {
+  return LANGUAGE_TERMS.reduce(
+    (mask, language, index) =>
+      isIncluded(language) ? mask | (1 << index) : mask,
+    0,
+  );
+}
+
+export const ANY_LANGUAGE_MASK = createLanguageMask(() => true);
 /** The languages in which a list can be recognised. */
-export const READABLE_LANGUAGE_MASK = LANGUAGE_TERMS.reduce(
-  (mask, { isPartial }, index) => (isPartial ? mask : mask | (1 << index)),
-  0,
+export const READABLE_LANGUAGE_MASK = createLanguageMask(
+  language => !language.isPartial,
+);
+export const COMPOUND_LANGUAGE_MASK = createLanguageMask(
+  language => language.formsCompounds,
 );
 
 /** The bit of a language in a `languageMask`; 0 when `code` has no term file. */
 export function getLanguageBit(code: string | null | undefined): number {
-  const index = LANGUAGE_TERMS.findIndex(language => language.code === code);
-  return index === -1 ? 0 : 1 << index;
+  return LANGUAGE_BITS.get(code ?? '') ?? 0;
 }
 
 /** The mask of the languages that list the most of `words`; several on a tie. */
 export function detectLanguageMask(words: readonly Word[]): number {
-  let bestMask = 0;
+  const counts = new Uint16Array(LANGUAGE_TERMS.length);
+  let bestMask = ANY_LANGUAGE_MASK;
   let bestCount = 0;
-  for (let index = 0; index < LANGUAGE_TERMS.length; index++) {
-    const bit = 1 << index;
-    let count = 0;
-    for (const { entry } of words) {
-      if (entry && entry.languageMask & bit) count++;
-    }
-    if (count > bestCount) bestMask = 0;
-    if (count >= bestCount) {
-      bestMask |= bit;
+  words.forEach(({ entry }) => {
+    const languageMask = entry?.languageMask ?? 0;
+    for (let index = 0, bit = 1; bit <= languageMask; index++, bit <<= 1) {
+      if (!(languageMask & bit)) continue;
+      const count = (counts[index] ?? 0) + 1;
+      counts[index] = count;
+      if (count < bestCount) continue;
+      bestMask = count === bestCount ? bestMask | bit : bit;
       bestCount = count;
     }
-  }
+  });
   return bestMask;
 }
 

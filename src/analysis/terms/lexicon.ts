@@ -1,13 +1,23 @@
 import type { LexiconEntry } from '../../types/term.type';
+import { COMPOUND_LANGUAGE_MASK } from './languages';
+import { CLASS_BITS, isNumeric } from './wordClasses';
 
 /** The number of letters in a key of `byPrefix` and `bySuffix`. */
 export const AFFIX_LENGTH = 3;
 const MIN_BASE_LENGTH = 3;
 
+/** The entry of a run of digits that no term lists. */
+const NUMERAL_ENTRY: LexiconEntry = {
+  word: '',
+  languageMask: 0,
+  classMask: CLASS_BITS.numeral,
+  keys: ['@numeral'],
+};
+
 interface Ending {
   inflected: string;
   base: string;
-  languageBit: number;
+  languageMask: number;
 }
 
 /** Every word of the term files. */
@@ -17,7 +27,6 @@ export interface Lexicon {
   /** Longest word first. */
   byPrefix: Map<string, LexiconEntry[]>;
   bySuffix: Map<string, LexiconEntry[]>;
-  compoundLanguageMask: number;
 }
 
 function appendValue<Value>(
@@ -30,8 +39,14 @@ function appendValue<Value>(
   else map.set(key, [value]);
 }
 
-function addKey(entry: LexiconEntry, key: string): void {
+export function addKey(entry: LexiconEntry, key: string): void {
   if (!entry.keys.includes(key)) entry.keys.push(key);
+}
+
+function inheritEntry(entry: LexiconEntry, baseEntry: LexiconEntry): void {
+  baseEntry.keys.forEach(key => addKey(entry, key));
+  entry.languageMask |= baseEntry.languageMask;
+  entry.classMask |= baseEntry.classMask;
 }
 
 export function createLexicon(): Lexicon {
@@ -40,29 +55,41 @@ export function createLexicon(): Lexicon {
     endingsByLastLetter: new Map(),
     byPrefix: new Map(),
     bySuffix: new Map(),
-    compoundLanguageMask: 0,
   };
 }
 
 export function addEnding(lexicon: Lexicon, ending: Ending): void {
-  appendValue(lexicon.endingsByLastLetter, ending.inflected.slice(-1), ending);
+  const lastLetter = ending.inflected.slice(-1);
+  const existing = lexicon.endingsByLastLetter
+    .get(lastLetter)
+    ?.find(
+      ({ inflected, base }) =>
+        inflected === ending.inflected && base === ending.base,
+    );
+  if (existing) existing.languageMask |= ending.languageMask;
+  else appendValue(lexicon.endingsByLastLetter, lastLetter, ending);
+}
+
+function createEntry(lexicon: Lexicon, word: string): LexiconEntry {
+  const entry = { word, languageMask: 0, classMask: 0, keys: [word] };
+  lexicon.entries.set(word, entry);
+  if (isNumeric(word)) {
+    inheritEntry(entry, NUMERAL_ENTRY);
+    return entry;
+  }
+  appendValue(lexicon.byPrefix, word.slice(0, AFFIX_LENGTH), entry);
+  appendValue(lexicon.bySuffix, word.slice(-AFFIX_LENGTH), entry);
+  return entry;
 }
 
 export function addWord(
   lexicon: Lexicon,
   word: string,
   languageBit: number,
-  wordClasses: readonly string[] = [],
-): void {
-  let entry = lexicon.entries.get(word);
-  if (!entry) {
-    entry = { word, languageMask: 0, keys: [word] };
-    lexicon.entries.set(word, entry);
-    appendValue(lexicon.byPrefix, word.slice(0, AFFIX_LENGTH), entry);
-    appendValue(lexicon.bySuffix, word.slice(-AFFIX_LENGTH), entry);
-  }
+): LexiconEntry {
+  const entry = lexicon.entries.get(word) ?? createEntry(lexicon, word);
   entry.languageMask |= languageBit;
-  for (const wordClass of wordClasses) addKey(entry, wordClass);
+  return entry;
 }
 
 function findBaseEntry(
@@ -70,13 +97,17 @@ function findBaseEntry(
   word: string,
   languageMask: number,
 ): LexiconEntry | null {
-  const endings = lexicon.endingsByLastLetter.get(word.slice(-1)) ?? [];
-  for (const { inflected, base, languageBit } of endings) {
-    if (!(languageBit & languageMask) || !word.endsWith(inflected)) continue;
+  const endings = lexicon.endingsByLastLetter.get(word.slice(-1));
+  if (!endings) return null;
+  for (let index = 0; index < endings.length; index++) {
+    const ending = endings[index] as Ending;
+    const sharedMask = ending.languageMask & languageMask;
+    if (!sharedMask || !word.endsWith(ending.inflected)) continue;
+    const { inflected, base } = ending;
     const entry = lexicon.entries.get(word.slice(0, -inflected.length) + base);
     if (
       entry &&
-      entry.languageMask & languageBit &&
+      entry.languageMask & sharedMask &&
       entry.word.length >= MIN_BASE_LENGTH
     )
       return entry;
@@ -87,16 +118,16 @@ function findBaseEntry(
 /** A plural in -s can belong to another language than the one that lists it. */
 function findListedBase(
   lexicon: Lexicon,
-  { word, languageMask, keys }: LexiconEntry,
+  { word, languageMask, classMask }: LexiconEntry,
 ): LexiconEntry | null {
   const baseEntry = findBaseEntry(
     lexicon,
     word,
-    word.endsWith('s') ? ~lexicon.compoundLanguageMask : languageMask,
+    word.endsWith('s') ? ~COMPOUND_LANGUAGE_MASK : languageMask,
   );
   // "Rahmen" is listed as prose because it is not a form of "Rahm".
   const isFalseForm =
-    keys.includes('@prose') && !baseEntry?.keys.includes('@prose');
+    classMask & ~(baseEntry?.classMask ?? 0) & CLASS_BITS.prose;
   return isFalseForm ? null : baseEntry;
 }
 
@@ -104,15 +135,22 @@ function findListedBase(
 export function completeLexicon(lexicon: Lexicon): void {
   lexicon.entries.forEach(entry => {
     const baseEntry = findListedBase(lexicon, entry);
-    baseEntry?.keys.forEach(key => addKey(entry, key));
-    entry.languageMask |= baseEntry?.languageMask ?? 0;
+    if (baseEntry) inheritEntry(entry, baseEntry);
   });
   lexicon.byPrefix.forEach(entries =>
     entries.sort((left, right) => right.word.length - left.word.length),
   );
 }
 
-/** The entry of `word` or of its uninflected form. */
-export function findEntry(lexicon: Lexicon, word: string): LexiconEntry | null {
-  return lexicon.entries.get(word) ?? findBaseEntry(lexicon, word, ~0);
+/** The entry of `word` or of its uninflected form, in a language of `languageMask`. */
+export function findEntry(
+  lexicon: Lexicon,
+  word: string,
+  languageMask: number,
+): LexiconEntry | null {
+  const entry = lexicon.entries.get(word);
+  if (entry && entry.languageMask & languageMask) return entry;
+  return isNumeric(word)
+    ? NUMERAL_ENTRY
+    : findBaseEntry(lexicon, word, languageMask);
 }

@@ -10,6 +10,7 @@ import { expandLigatures } from '../parser/foldCharacters';
 import { getLanguageBit } from './languages';
 import {
   addEnding,
+  addKey,
   addWord,
   completeLexicon,
   createLexicon,
@@ -21,6 +22,7 @@ import {
   parsePattern,
   type TrieNode,
 } from './termTrie';
+import { CLASS_BITS, type WordClass } from './wordClasses';
 
 export interface TermIndex {
   lexicon: Lexicon;
@@ -43,10 +45,13 @@ export function splitTermLines(lines: TermLines): string[] {
 }
 
 /** The classes that a word gets from being part of a term. */
-function getTermClasses({ category, isException }: TermMeaning): string[] {
-  if (isException) return [];
-  if (category === 'statement') return ['@alert'];
-  return ALERT_CATEGORIES.includes(category) ? ['@term', '@alert'] : ['@term'];
+function getTermClassMask({ category, isException }: TermMeaning): number {
+  if (isException) return 0;
+  if (category === 'statement') return CLASS_BITS.alert;
+  return (
+    CLASS_BITS.term |
+    (ALERT_CATEGORIES.includes(category) ? CLASS_BITS.alert : 0)
+  );
 }
 
 function addTerm(
@@ -55,14 +60,16 @@ function addTerm(
   meaning: TermMeaning,
 ): void {
   const elements = parsePattern(pattern);
-  const wordClasses = getTermClasses(meaning);
+  const classMask = getTermClassMask(meaning);
   insertPattern(index.trie, elements, meaning);
-  for (const { alternatives } of elements) {
-    for (const key of alternatives) {
-      if (PATTERN_SYMBOLS.includes(key.charAt(0))) continue;
-      addWord(index.lexicon, key, meaning.languageBit, wordClasses);
-    }
-  }
+  elements
+    .flatMap(element => element.alternatives)
+    .forEach(key => {
+      if (PATTERN_SYMBOLS.includes(key.charAt(0))) return;
+      const entry = addWord(index.lexicon, key, meaning.languageBit);
+      entry.classMask |= classMask;
+      if (classMask & CLASS_BITS.alert) addKey(entry, '@alert');
+    });
 }
 
 function addTermTable(
@@ -89,15 +96,16 @@ function addTermTable(
 
 function addVocabulary(lexicon: Lexicon, language: LanguageTerms): void {
   const languageBit = getLanguageBit(language.code);
-  if (language.formsCompounds) lexicon.compoundLanguageMask |= languageBit;
   for (const [inflected, base] of Object.entries(language.endings)) {
-    addEnding(lexicon, { inflected, base, languageBit });
+    addEnding(lexicon, { inflected, base, languageMask: languageBit });
   }
   for (const [name, lines] of Object.entries(language.wordClasses)) {
-    const wordClasses = [`@${name}`];
-    for (const word of splitTermLines(lines)) {
-      addWord(lexicon, word, languageBit, wordClasses);
-    }
+    const classKey = `@${name}`;
+    splitTermLines(lines).forEach(word => {
+      const entry = addWord(lexicon, word, languageBit);
+      entry.classMask |= CLASS_BITS[name as WordClass] ?? 0;
+      addKey(entry, classKey);
+    });
   }
 }
 

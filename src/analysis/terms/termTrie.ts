@@ -36,6 +36,17 @@ function ensureChild(node: TrieNode, key: string): TrieNode {
   return child;
 }
 
+/** Several languages list "gluten", and one match for it is enough. */
+function impliesMeaning(existing: TermMeaning, added: TermMeaning): boolean {
+  return (
+    !existing.isHomograph &&
+    !existing.isException &&
+    !added.isException &&
+    existing.category === added.category &&
+    existing.value === added.value
+  );
+}
+
 export function insertPattern(
   node: TrieNode,
   elements: readonly PatternElement[],
@@ -44,11 +55,13 @@ export function insertPattern(
 ): void {
   const element = elements[index];
   if (!element) {
-    (node.meanings ??= []).push(meaning);
+    node.meanings ??= [];
+    if (!node.meanings.some(other => impliesMeaning(other, meaning)))
+      node.meanings.push(meaning);
     return;
   }
   if (element.isOptional) insertPattern(node, elements, meaning, index + 1);
-  for (const key of element.alternatives) {
-    insertPattern(ensureChild(node, key), elements, meaning, index + 1);
-  }
+  element.alternatives.forEach(key =>
+    insertPattern(ensureChild(node, key), elements, meaning, index + 1),
+  );
 }

@@ -1,77 +1,94 @@
 import type { Word } from '../../types/ingredientList.type';
 
 /** The word classes that the code reads. The term files define others for patterns. */
-export type WordClass =
-  | '@abbreviation'
-  | '@alert'
-  | '@allergen_name'
-  | '@and'
-  | '@code_prefix'
-  | '@descriptor'
-  | '@filler'
-  | '@food'
-  | '@inci'
-  | '@link'
-  | '@nor'
-  | '@number'
-  | '@nutrient'
-  | '@nutrition'
-  | '@oat'
-  | '@of'
-  | '@plant'
-  | '@prose'
-  | '@term'
-  | '@unit'
-  | '@vitamin';
+const CLASS_NAMES = [
+  'abbreviation',
+  'alert',
+  'allergen_name',
+  'and',
+  'code_prefix',
+  'correctable',
+  'descriptor',
+  'filler',
+  'food',
+  'inci',
+  'link',
+  'nor',
+  'number',
+  'numeral',
+  'nutrient',
+  'nutrition',
+  'oat',
+  'of',
+  'plant',
+  'prose',
+  'short_part',
+  'term',
+  'unit',
+  'vitamin',
+] as const;
 
+export type WordClass = (typeof CLASS_NAMES)[number];
+
+/** The bit of each class in `LexiconEntry.classMask`. */
+export const CLASS_BITS = Object.fromEntries(
+  CLASS_NAMES.map((name, index) => [name, 1 << index]),
+) as Record<WordClass, number>;
+
+const LINK_MASK = CLASS_BITS.of | CLASS_BITS.link;
+const FUNCTION_WORD_MASK =
+  LINK_MASK |
+  CLASS_BITS.and |
+  CLASS_BITS.nor |
+  CLASS_BITS.unit |
+  CLASS_BITS.numeral;
+const FOOD_MASK = CLASS_BITS.plant | CLASS_BITS.food;
+const INGREDIENT_MASK =
+  FOOD_MASK | CLASS_BITS.term | CLASS_BITS.descriptor | CLASS_BITS.inci;
 const MIN_CONTENT_WORD_LENGTH = 3;
+
+function hasAnyClass(word: Word | undefined, classMask: number): boolean {
+  return word !== undefined && (word.classMask & classMask) !== 0;
+}
 
 export function hasClass(
   word: Word | undefined,
   wordClass: WordClass,
 ): boolean {
-  return word?.entry?.keys.includes(wordClass) ?? false;
+  return word !== undefined && (word.classMask & CLASS_BITS[wordClass]) !== 0;
 }
 
 /** Whether `word` is an article or a preposition. */
 export function isLinkWord(word: Word | undefined): boolean {
-  return hasClass(word, '@of') || hasClass(word, '@link');
+  return hasAnyClass(word, LINK_MASK);
 }
 
 export function isFoodWord(word: Word | undefined): boolean {
-  return hasClass(word, '@plant') || hasClass(word, '@food');
+  return hasAnyClass(word, FOOD_MASK);
+}
+
+export function isIngredientWord(word: Word): boolean {
+  return (word.classMask & INGREDIENT_MASK) !== 0;
 }
 
 export function isNumeric(text: string): boolean {
-  const code = text.charCodeAt(0);
-  return code >= 48 && code <= 57;
+  const firstCharacter = text[0] ?? '';
+  return firstCharacter <= '9' && firstCharacter >= '0';
 }
 
 /** Whether `word` can name or describe an ingredient that is in the product. */
 export function isContentWord(word: Word): boolean {
-  const text = word.token.word;
-  if (word.presence !== 'listed' || isNumeric(text)) return false;
-  if (text.length < MIN_CONTENT_WORD_LENGTH) return isFoodWord(word);
+  if (word.presence !== 'listed' || word.classMask & FUNCTION_WORD_MASK)
+    return false;
   return (
-    !isLinkWord(word) && !hasClass(word, '@and') && !hasClass(word, '@unit')
-  );
-}
-
-export function isIngredientWord(word: Word): boolean {
-  return (
-    hasClass(word, '@term') ||
-    isFoodWord(word) ||
-    hasClass(word, '@descriptor') ||
-    hasClass(word, '@inci')
+    word.token.word.length >= MIN_CONTENT_WORD_LENGTH || isIngredientWord(word)
   );
 }
 
 /** Whether `word` belongs to an ingredient's name, and never to the wording of a statement. */
 export function isNameWord(word: Word): boolean {
-  return (
-    isContentWord(word) &&
-    isIngredientWord(word) &&
-    !hasClass(word, '@prose') &&
-    (!hasClass(word, '@filler') || hasClass(word, '@term'))
-  );
+  const isWording =
+    hasClass(word, 'prose') ||
+    (hasClass(word, 'filler') && !hasClass(word, 'term'));
+  return !isWording && isContentWord(word) && isIngredientWord(word);
 }

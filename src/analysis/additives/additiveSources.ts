@@ -1,24 +1,20 @@
-import additiveOrigins from '../../data/terms/additiveOrigins.json';
+import additiveSources from '../../data/terms/additiveSources.json';
 import type { Allergen } from '../../types/profile.type';
 
-function findKey(
-  codesByKey: Record<string, string[]>,
-  code: string,
-): string | undefined {
-  return Object.keys(codesByKey).find(key => codesByKey[key]?.includes(code));
-}
+const ALLERGENS_BY_CODE = additiveSources.allergens as Record<string, Allergen>;
+const ORIGINS_BY_CODE: Record<string, string> = additiveSources.origins;
 
 /** The allergen that the additive always is or comes from. */
 export function getAdditiveAllergen(code: string): Allergen | undefined {
-  return findKey(additiveOrigins.allergens, code) as Allergen | undefined;
+  return ALLERGENS_BY_CODE[code];
 }
 
 /** A value of the term category `origin`, for an additive that always has it. */
 export function getAdditiveOrigin(code: string): string | undefined {
-  return findKey(additiveOrigins.origins, code);
+  return ORIGINS_BY_CODE[code];
 }
 
 /** Whether the substance is also used to fortify food. */
 export function isNutrientSource(code: string): boolean {
-  return additiveOrigins.nutrientSources.includes(code);
+  return additiveSources.nutrients.includes(code);
 }
