@@ -76,7 +76,7 @@ test.each([
 test("the text follows a change of the phone's language", async () => {
   const { locale } = await renderApp({ todayScanCount: 4 });
   await act(() => locale.setValue(SPAIN_LOCALE));
-  expect(await screen.findByText('Queda 1 escaneo hoy')).toBeOnTheScreen();
+  expect(await screen.findByText('Te queda 1 hoy')).toBeOnTheScreen();
 });
 
 describe('search by name', () => {

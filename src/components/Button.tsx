@@ -47,7 +47,7 @@ export default function Button({
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
       style={[

@@ -55,7 +55,7 @@ export default function ChipGroup<Value extends string>({
         aria-checked={isSelected}
         onPress={() => onSelect(option.value)}
       >
-        <Row gap={SPACING.xs} style={[styles.chip, surface]}>
+        <Row gap={4} style={[styles.chip, surface]}>
           {option.icon && (
             <Icon name={option.icon} color={iconColor} size={16} />
           )}
@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
   group: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   chip: {
-    paddingHorizontal: 14,
+    paddingHorizontal: 11,
+    justifyContent: 'center',
     paddingVertical: 8,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -6,6 +6,8 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
 
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface Props {
   title: string;
   onBack?: () => void;
@@ -30,10 +32,10 @@ export default function ScreenHeader({
         )}
       </View>
       <AppText
-        variant="title"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         role="heading"
         isCentered
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.3}
         style={styles.title}
       >

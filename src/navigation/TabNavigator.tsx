@@ -47,7 +47,8 @@ export default function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: palette.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TEXT_STYLES.captionLabel,
+        // A Spanish label needs the item's padding too on a 320-point screen.
+        tabBarLabelStyle: { ...TEXT_STYLES.captionLabel, minWidth: 78 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
       }}
     >

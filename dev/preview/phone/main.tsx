@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 import App from '../../../App';
+import { providerClient } from '../../../src/config/providerClient';
 import { PROVIDER_ENDPOINTS } from '../../../src/config/providerEndpoints';
 import { getProductEndpoints } from '../../productServer/productEndpoints';
 import { BrowserPhone } from './BrowserPhone';
@@ -10,6 +11,9 @@ import { blockNetworkWhileOffline } from './network';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// A browser refuses to set this header; the request also carries X-User-Agent.
+delete providerClient.defaults.headers.common['User-Agent'];
 
 const phone = new BrowserPhone();
 window.phone = phone;

@@ -34,3 +34,9 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A phone marks the focused field with its caret only. */
+input,
+textarea {
+  outline: none;
+}

@@ -33,7 +33,7 @@ export default function ComparisonCell({
   isBetter,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { tones, pageBackground } = usePalette();
+  const { tones, cardBackground, divider } = usePalette();
   const household = useHousehold();
   const { formatNumber, formatNutrient } = useLocale();
 
@@ -77,7 +77,10 @@ export default function ComparisonCell({
       gap={4}
       style={[
         styles.cell,
-        { backgroundColor: isBetter ? tones.success.fill : pageBackground },
+        {
+          backgroundColor: isBetter ? tones.success.fill : cardBackground,
+          borderColor: divider,
+        },
       ]}
     >
       {isBetter && (
@@ -104,7 +107,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignContent: 'center',
     justifyContent: 'center',
-    padding: SPACING.xs,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
     borderRadius: RADIUS.control,
   },
 });

@@ -15,7 +15,6 @@ import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
 import type { Product } from '../../types/product.type';
 import AppText from '../AppText';
 import Banner from '../Banner';
-import Card from '../Card';
 import ProductCredit from '../Product/ProductCredit';
 import ProductImage from '../ProductImage';
 import StatusView from '../StatusView';
@@ -86,31 +85,24 @@ export default function ComparisonTable({
       {!isNutritionComparable(pair) && (
         <Banner tone="info" message={t('comparison.differentBasis')} />
       )}
-      <Card>
-        {compareProducts(pair).map(row => (
-          <View key={row.criterion} style={styles.criterion}>
-            <AppText
-              variant="captionLabel"
-              role="heading"
-              isSecondary
-              isCentered
-            >
-              {t(`criterion.${row.criterion}`)}
-            </AppText>
-            <View style={styles.columns}>
-              {SIDES.map(side => (
-                <ComparisonCell
-                  key={side}
-                  criterion={row.criterion}
-                  item={pair[side]}
-                  value={row.values[side]}
-                  isBetter={row.betterIndex === side}
-                />
-              ))}
-            </View>
+      {compareProducts(pair).map(row => (
+        <View key={row.criterion} style={styles.criterion}>
+          <AppText variant="captionLabel" role="heading" isSecondary isCentered>
+            {t(`criterion.${row.criterion}`)}
+          </AppText>
+          <View style={styles.columns}>
+            {SIDES.map(side => (
+              <ComparisonCell
+                key={side}
+                criterion={row.criterion}
+                item={pair[side]}
+                value={row.values[side]}
+                isBetter={row.betterIndex === side}
+              />
+            ))}
           </View>
-        ))}
-      </Card>
+        </View>
+      ))}
       <ProductCredit product={first.source === 'ai_label' ? second : first} />
     </>
   );
