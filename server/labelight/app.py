@@ -53,9 +53,10 @@ def create_app(
 ) -> FastAPI:
     @asynccontextmanager
     async def open_resources(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
+        timeout_seconds = settings.database_timeout_seconds
         async with (
-            open_database(settings.database_url) as session_factory,
-            open_change_listener(settings.database_url) as change_listener,
+            open_database(settings.database_url, timeout_seconds) as session_factory,
+            open_change_listener(settings.database_url, timeout_seconds) as change_listener,
             open_reader_pool(ocr_engine) as reader_pool,
         ):
             # Dependencies read these from `request.state`.

@@ -10,7 +10,7 @@ import psycopg
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from labelight.database import CONNECTION_PARAMETERS
+from labelight.database import open_connection
 
 logger = logging.getLogger(__name__)
 
@@ -42,24 +42,26 @@ class ChangeListener:
             if not events:
                 del self._events_by_user_id[str(user_id)]
 
-    async def listen_forever(self, database_url: str) -> None:
+    async def listen_forever(self, database_url: str, timeout_seconds: int) -> None:
         while True:
             try:
-                await self._dispatch_notifications(database_url)
+                await self._dispatch_notifications(database_url, timeout_seconds)
             except psycopg.Error as error:
                 logger.warning("The LISTEN connection failed and will be reopened: %s", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    async def _dispatch_notifications(self, database_url: str) -> None:
-        async with await psycopg.AsyncConnection.connect(
-            database_url, autocommit=True, **CONNECTION_PARAMETERS
-        ) as connection:
+    async def _dispatch_notifications(self, database_url: str, timeout_seconds: int) -> None:
+        async with await open_connection(database_url, timeout_seconds) as connection:
+            await connection.set_autocommit(True)
             await connection.execute(f"LISTEN {CHANNEL}")
             # PostgreSQL does not keep the notifications that were sent while disconnected.
             for user_id in self._events_by_user_id:
                 self._notify_subscribers(user_id)
-            async for notification in connection.notifies():
-                self._notify_subscribers(notification.payload)
+            while True:
+                async for notification in connection.notifies(timeout=timeout_seconds):
+                    self._notify_subscribers(notification.payload)
+                # Only a query distinguishes an unresponsive connection from an idle one.
+                await connection.execute("SELECT 1")
 
     def _notify_subscribers(self, user_id: str) -> None:
         for event in self._events_by_user_id.get(user_id, ()):
@@ -67,9 +69,11 @@ class ChangeListener:
 
 
 @asynccontextmanager
-async def open_change_listener(database_url: str) -> AsyncIterator[ChangeListener]:
+async def open_change_listener(
+    database_url: str, timeout_seconds: int
+) -> AsyncIterator[ChangeListener]:
     listener = ChangeListener()
     async with asyncio.TaskGroup() as task_group:
-        task = task_group.create_task(listener.listen_forever(database_url))
+        task = task_group.create_task(listener.listen_forever(database_url, timeout_seconds))
         yield listener
         task.cancel()

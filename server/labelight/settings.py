@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+DEFAULT_DATABASE_TIMEOUT_SECONDS = 15
 MIN_SECRET_LENGTH = 32
 PLACEHOLDER_SECRET_MARKERS = ("development", "changeme", "change-me", "changethis")
 
@@ -43,6 +44,7 @@ class WorkerSettings(DatabaseSettings):
 
 class ApiSettings(DatabaseSettings):
     jwt_secret: Annotated[SecretStr, AfterValidator(validate_secret)]
+    database_timeout_seconds: PositiveInt = DEFAULT_DATABASE_TIMEOUT_SECONDS
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

@@ -1,4 +1,4 @@
-"""A loopback TCP proxy that a test stops and restarts to simulate an outage of PostgreSQL."""
+"""A loopback TCP proxy that simulates outages of PostgreSQL."""
 
 import select
 import socket
@@ -21,13 +21,15 @@ class ForwardingHandler(socketserver.BaseRequestHandler):
     def handle(self):
         with connect_to_postgresql(*self.server.target) as upstream, suppress(ConnectionError):
             peers = {self.request: upstream, upstream: self.request}
+            self.server.forwarded_clients.add(self.request)
             while not self.server.is_stopping:
                 readable, _, _ = select.select(peers, [], [], POLL_INTERVAL_SECONDS)
                 for source in readable:
                     data = source.recv(65536)
                     if not data:
                         return
-                    peers[source].sendall(data)
+                    if self.request in self.server.forwarded_clients:
+                        peers[source].sendall(data)
 
 
 class ForwardingServer(socketserver.ThreadingTCPServer):
@@ -43,7 +45,12 @@ class TcpProxy:
     def start(self):
         self.server = ForwardingServer(("127.0.0.1", self.port), ForwardingHandler)
         self.server.target = self.target
+        self.server.forwarded_clients = set()
         threading.Thread(target=self.server.serve_forever, args=[POLL_INTERVAL_SECONDS]).start()
+
+    def discard_traffic(self):
+        """Keep the current connections open, but never forward their data again."""
+        self.server.forwarded_clients.clear()
 
     def stop(self):
         """Close the port and every open connection."""
