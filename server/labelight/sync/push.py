@@ -41,7 +41,9 @@ async def push_mutations(session: AsyncSession, user_id: UUID, mutations: list[M
         working_set.mark_changed(record.key)
 
     await working_set.save_changes()
-    await publish_change(session, user_id)
+    # A notification starts a sync, so a client that cannot clear its queue would resend in a loop.
+    if new_records:
+        await publish_change(session, user_id)
     return user.sync_revision
 
 

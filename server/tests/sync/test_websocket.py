@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.phone import connect_websocket, receive_close_code, receive_message
 from tests.support.receipts import send_receipt
-from tests.support.records import build_diet
+from tests.support.records import build_diet, build_mutation
 
 CHANGED = {"type": "changed"}
 
@@ -34,6 +34,18 @@ def test_each_push_on_another_replica_is_announced(phone, sign_in, start_api):
 def test_push_of_another_user_is_not_announced(phone, sign_in):
     with phone.subscribe_to_updates() as websocket:
         sign_in().push_records(build_diet())
+
+        assert_no_message(websocket)
+
+
+def test_resent_batch_is_not_announced(phone):
+    mutations = [build_mutation(build_diet())]
+
+    with phone.subscribe_to_updates() as websocket:
+        phone.send_mutations(mutations)
+        receive_message(websocket)
+
+        phone.send_mutations(mutations)
 
         assert_no_message(websocket)
 
