@@ -9,6 +9,7 @@ from labelight.database import run_in_session
 from labelight.entitlements import recheck
 from labelight.entitlements.verifier import ReceiptVerifier
 from labelight.settings import WorkerSettings
+from labelight.sync import queries as sync_queries
 
 
 def create_celery_app(settings: WorkerSettings, *, receipt_verifier: ReceiptVerifier) -> Celery:
@@ -27,6 +28,10 @@ def create_celery_app(settings: WorkerSettings, *, receipt_verifier: ReceiptVeri
     def delete_expired_counters() -> None:
         run_in_session(settings.database_url, rate_limits.delete_expired_counters)
 
+    @app.task(name="delete_expired_mutation_ids", shared=False)
+    def delete_expired_mutation_ids() -> None:
+        run_in_session(settings.database_url, sync_queries.delete_expired_mutation_ids)
+
     @app.task(name="recheck_entitlements", shared=False)
     def recheck_entitlements() -> None:
         run_in_session(
@@ -36,5 +41,6 @@ def create_celery_app(settings: WorkerSettings, *, receipt_verifier: ReceiptVeri
 
     app.add_periodic_task(crontab(minute="*/10"), delete_expired_credentials.s())
     app.add_periodic_task(crontab(minute="*/10"), delete_expired_counters.s())
+    app.add_periodic_task(crontab(minute="*/10"), delete_expired_mutation_ids.s())
     app.add_periodic_task(crontab(minute="*/10"), recheck_entitlements.s())
     return app

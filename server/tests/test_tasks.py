@@ -11,15 +11,18 @@ from labelight.accounts.service import delete_expired_credentials
 from labelight.database import run_in_session
 from labelight.rate_limits import delete_expired_counters
 from labelight.settings import WorkerSettings
+from labelight.sync.queries import delete_expired_mutation_ids
 from labelight.tasks import create_celery_app
 from tests.support.commands import start_python
 from tests.support.receipts import send_receipt
+from tests.support.records import build_diet, build_mutation
 from tests.support.sign_in import advance_code_age, request_code, verify_code
 
 SELECT_DUE_ROWS = """
     SELECT FROM sign_in_codes WHERE expires_at < now() - interval '1 hour'
     UNION ALL SELECT FROM session_tokens WHERE expires_at < now() - interval '1 hour'
     UNION ALL SELECT FROM rate_limit_counters WHERE expires_at < now() - interval '1 hour'
+    UNION ALL SELECT FROM applied_mutations WHERE applied_at < now() - interval '1 year'
     UNION ALL SELECT FROM entitlements WHERE verified_at < now() - interval '1 hour'
         AND user_id = %s
 """
@@ -43,14 +46,16 @@ def unset_broker_variable(monkeypatch):
 def test_worker_runs_every_scheduled_task(api, database, database_url, phone):
     request_code(api, phone.email)
     send_receipt(phone)
+    phone.push_records(build_diet())
     advance_code_age(database, phone.email, timedelta(days=1))
     for statement in [
         "UPDATE session_tokens SET expires_at = '2020-01-01' WHERE user_id = %s",
         "UPDATE rate_limit_counters SET expires_at = '2020-01-01' WHERE subject = %s::text",
+        "UPDATE applied_mutations SET applied_at = '2020-01-01' WHERE user_id = %s",
         "UPDATE entitlements SET verified_at = '2020-01-01' WHERE user_id = %s",
     ]:
         database.execute(statement, [phone.account_id])
-    assert database.execute(SELECT_DUE_ROWS, [phone.account_id]).rowcount == 4
+    assert database.execute(SELECT_DUE_ROWS, [phone.account_id]).rowcount == 5
 
     send_scheduled_tasks(database_url)
 
@@ -81,3 +86,14 @@ def test_cleanup_keeps_unexpired_counters(database_url, sign_in, start_api):
     run_in_session(database_url, delete_expired_counters)
 
     assert phone.http.get("/sync").status_code == 429
+
+
+def test_cleanup_keeps_recent_mutation_ids(database_url, phone):
+    mutations = [build_mutation(build_diet())]
+    phone.send_mutations(mutations)
+    phone.push_records(build_diet(deleted=True))
+
+    run_in_session(database_url, delete_expired_mutation_ids)
+
+    phone.send_mutations(mutations)
+    assert phone.pull_live_records("diet") == []

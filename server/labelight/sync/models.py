@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, SmallInteger, Text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, SmallInteger, Text, func
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from labelight.accounts.models import User
@@ -116,3 +116,4 @@ class AppliedMutation(UserOwnedRow):
     __tablename__ = "applied_mutations"
 
     mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
+    applied_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)

@@ -1,6 +1,7 @@
 """The SQL of sync. Each function runs one statement, whatever the number of rows."""
 
 from collections.abc import Iterable, Mapping
+from datetime import timedelta
 from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
@@ -15,6 +16,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     column,
+    delete,
     func,
     literal,
     select,
@@ -26,6 +28,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from labelight.sync.models import AppliedMutation, CollectionMerge
 from labelight.sync.records import Record
 from labelight.sync.tables import RECORD_TABLES, convert_to_fields
+
+MUTATION_ID_RETENTION = timedelta(days=180)
 
 RecordT = TypeVar("RecordT", bound=Record)
 
@@ -114,6 +118,11 @@ async def insert_mutation_ids(
         .returning(AppliedMutation.mutation_id)
     )
     return set(inserted_ids)
+
+
+async def delete_expired_mutation_ids(session: AsyncSession) -> None:
+    is_expired = AppliedMutation.applied_at <= func.now() - MUTATION_ID_RETENTION
+    await session.execute(delete(AppliedMutation).where(is_expired))
 
 
 async def select_merges(session: AsyncSession, user_id: UUID) -> dict[UUID, UUID]:
