@@ -105,6 +105,8 @@ describe('failures', () => {
     [{ food: 'unavailable' }, 'provider'],
     [{ cosmetics: 'unavailable' }, 'provider'],
     [{ food: 'html_body' }, 'provider'],
+    [{ food: 'truncated_json' }, 'provider'],
+    [{ food: 'empty_body' }, 'provider'],
     [{ food: 'database_error' }, 'provider'],
     [{ food: 'dropped_connection' }, 'connection'],
   ] as const)('reports %j as a %s failure', async (faults, cause) => {

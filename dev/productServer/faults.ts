@@ -46,6 +46,10 @@ export function createFaultMiddleware(
           : next();
       case 'html_body':
         return sendHtml(response, 200);
+      case 'truncated_json':
+        return response.type('json').send('{"status":1,"product":{"code":"');
+      case 'empty_body':
+        return response.type('json').end();
       case 'database_error':
         return response.json({ products: [] });
       case 'slow':

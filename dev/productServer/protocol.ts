@@ -14,6 +14,8 @@ const faultSchema = z.enum([
   'rate_limited',
   'published_rate_limit',
   'html_body',
+  'truncated_json',
+  'empty_body',
   'database_error',
   'slow',
   'timeout',
