@@ -106,8 +106,11 @@ test('a later write supersedes a large write that is still pending', async () =>
   expect(await storage.getMany(['key/0'])).toEqual({ 'key/0': 'later' });
 });
 
-test('a corrupt journal record leaves other keys readable', async () => {
-  await mockDatabase.setMany({ 'write-journal/0': '[["key', kept: 'value' });
+test.each(['[["key', 'null'])(
+  'the corrupt journal record %s leaves other keys readable',
+  async json => {
+    await mockDatabase.setMany({ 'write-journal/0': json, kept: 'value' });
 
-  expect(await createKeyValueStorage().getAllKeys()).toEqual(['kept']);
-});
+    expect(await createKeyValueStorage().getAllKeys()).toEqual(['kept']);
+  },
+);

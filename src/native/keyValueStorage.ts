@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { createMutex } from '../helpers/mutex.helper';
 import type { KeyValueStorage } from '../types/device.type';
 
@@ -14,6 +15,8 @@ const MAX_KEYS_PER_CALL = 999;
 
 const FIRST_JOURNAL_KEY = getJournalKey(0);
 
+const journalRecordSchema = z.array(z.tuple([z.string(), z.string()]));
+
 function getJournalKey(index: number): string {
   return `write-journal/${index}`;
 }
@@ -21,7 +24,7 @@ function getJournalKey(index: number): string {
 /** A corrupt record reads as empty; an error here would fail every later operation. */
 function parseJournalRecord(json: string | null): Entry[] {
   try {
-    return JSON.parse(json ?? '[]');
+    return journalRecordSchema.parse(JSON.parse(json ?? '[]'));
   } catch {
     return [];
   }
