@@ -30,6 +30,7 @@ export function createProductService(
     createProductDatabase('off', dependencies),
     createProductDatabase('obf', dependencies),
   ];
+  // Orders a cache read after an earlier `cacheProduct` that its caller did not await.
   let lastCacheUpdate = Promise.resolve();
 
   async function fetchFromDatabases(
@@ -77,16 +78,15 @@ export function createProductService(
     return result;
   }
 
-  async function cacheProduct(product: Product): Promise<void> {
-    if (product.source === 'ai_label') return;
-    let write: Promise<void> | undefined;
-    lastCacheUpdate = getCachedProduct(product.barcode).then(cachedProduct => {
-      if (cachedProduct && cachedProduct.fetchedAt > product.fetchedAt) return;
-      write = cache.writeEntry(product.barcode, product);
-    });
-    // Reads wait for the comparison only, never for the storage write.
-    await lastCacheUpdate;
-    await write;
+  async function updateCache(product: Product): Promise<void> {
+    const cachedProduct = await getCachedProduct(product.barcode);
+    if (cachedProduct && cachedProduct.fetchedAt > product.fetchedAt) return;
+    void cache.writeEntry(product.barcode, product);
+  }
+
+  function cacheProduct(product: Product): Promise<void> {
+    if (product.source !== 'ai_label') lastCacheUpdate = updateCache(product);
+    return lastCacheUpdate;
   }
 
   return { lookupProduct, getCachedProduct, cacheProduct };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createMutex } from '../helpers/mutex.helper';
 import type { KeyValueStorage } from '../types/device.type';
 import { createVersionedStore, type StoredFormat } from './versionedStore';
 
@@ -40,12 +41,11 @@ export function createBoundedCache<Value>(
   });
   const unsavedValues = new Map<string, Value>();
   const overfullBuckets = new Set<string>();
-  let writeQueue = Promise.resolve();
+  const runExclusive = createMutex();
 
   /** Ignores a failure of `write`, which costs only another request or a later eviction. */
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    writeQueue = writeQueue.then(write).catch(() => undefined);
-    return writeQueue;
+    return runExclusive(write).catch(() => {});
   }
 
   async function evictEntries(): Promise<void> {
