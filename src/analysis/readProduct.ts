@@ -48,12 +48,11 @@ function computeReading(product: Product): ProductReading {
       addList(text, language);
   }
 
-  // Names are full of brand words that are one edit away from an allergen.
   const nameOptions = {
     kind,
     languageHint: product.ingredientsLanguage,
     hasGlutenFreeLabel,
-    allowsEdits: false,
+    isName: true,
   };
   return {
     main,

@@ -27,6 +27,8 @@ export function findAdditives(list: ParsedList): AdditiveMatch[] {
 
   list.matches.forEach(({ category, value: code, first, last }) => {
     if (category !== 'additive' && category !== 'ambiguousAdditive') return;
+    // "Arroz rojo 40%" ends in a quantity.
+    if (list.text[list.words[last]?.token.end ?? 0] === '%') return;
     const additiveClass = classByWord.get(first);
     // Ascorbic acid and calcium phosphate are also added as a vitamin and a mineral.
     if (additiveClass === 'nutrient' && isNutrientSource(code)) return;

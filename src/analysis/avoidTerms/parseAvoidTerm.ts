@@ -13,7 +13,7 @@ const parsedTerms = new Map<string, AvoidTerm>();
 function computeAvoidTerm(term: string): AvoidTerm {
   const { list, additives } = readText(term, 'name', {
     kind: 'food',
-    allowsEdits: false,
+    isName: true,
   });
   // "Soy lecithin" is narrower than E322, so it stays literal text.
   const isQualified = list.words.some(

@@ -2,7 +2,7 @@ import type { Evidence } from '../../types/evaluation.type';
 import type { Language } from '../../types/locale.type';
 import type { Product } from '../../types/product.type';
 import { appendEvidence, createEvidence, TAG_EVIDENCE } from '../evidence';
-import { quoteWords } from '../parser/quoteIngredient';
+import { quoteIngredient } from '../parser/quoteIngredient';
 import { readProduct } from '../readProduct';
 import { readText, type TextReading } from '../readText';
 import { detectLanguageMask, getLanguageBit } from '../terms/languages';
@@ -31,7 +31,7 @@ function findListEvidence(
   const evidence: Evidence[] = [];
   additives
     .filter(match => namesAdditive(term, match.code))
-    .map(match => quoteWords(list, match))
+    .map(match => quoteIngredient(list, match))
     .concat(findLiteralMatches(searchText, term.foldedText))
     .sort((left, right) => left.start - right.start)
     .forEach(match => appendEvidence(evidence, createEvidence(source, match)));

@@ -1,4 +1,8 @@
-import type { ParsedList, TermMatch } from '../../types/ingredientList.type';
+import type {
+  ParsedList,
+  TermMatch,
+  Word,
+} from '../../types/ingredientList.type';
 import type { NovaGroup } from '../../types/product.type';
 import { startsIngredient } from '../parser/boundaries';
 import type { TextReading } from '../readText';
@@ -13,46 +17,44 @@ import {
 /** An unknown word could be a marker, so a green light needs nearly every word known. */
 const MAX_UNKNOWN_SHARE_FOR_GREEN = 0.34;
 
-/** Whether every ingredient outside brackets is a fat, a sugar, salt, starch or vinegar. */
+/** The words of each ingredient outside brackets. "And" also separates ingredients. */
+function groupTopLevelWords(words: readonly Word[]): Word[][] {
+  const groups: Word[][] = [];
+  for (const word of words) {
+    if (startsIngredient(word) || hasClass(word, 'and')) groups.push([]);
+    if (word.depth === 0 && isContentWord(word))
+      groups[groups.length - 1]?.push(word);
+  }
+  return groups;
+}
+
+function canNameFood(word: Word): boolean {
+  return (
+    !word.entry ||
+    isFoodWord(word) ||
+    (hasClass(word, 'alert') && hasClass(word, 'term'))
+  );
+}
+
+/** Whether every ingredient is a fat, a sugar, salt, starch or vinegar. */
 function hasOnlyCulinaryIngredients(
-  { words, matches }: ParsedList,
+  { words }: ParsedList,
   markers: readonly TermMatch[],
 ): boolean {
-  const culinaryIndexes = new Set(
-    markers
-      .filter(match => isCulinaryMarker(match.value))
-      .map(match => match.first),
+  const ingredientMarkers = markers.filter(
+    match => match.category === 'novaMarker',
   );
-  const foodIndexes = new Set(
-    matches
-      .filter(
-        ({ category }) =>
-          category === 'allergen' ||
-          category === 'typicalAllergen' ||
-          category === 'origin',
-      )
-      .map(match => match.first),
+  const markerWords = new Set(
+    ingredientMarkers.map(match => words[match.first]),
   );
-  let hasCulinaryIngredient = false;
-  let isCulinary = false;
-  let isFood = false;
-  const hasOtherFood = words.some((word, index) => {
-    if (word.depth === 0 && word.presence === 'listed') {
-      isCulinary ||= culinaryIndexes.has(index);
-      isFood ||=
-        foodIndexes.has(index) ||
-        isFoodWord(word) ||
-        (!word.entry && isContentWord(word));
-    }
-    const nextWord = words[index + 1];
-    if (!startsIngredient(nextWord) && !hasClass(nextWord, 'and')) return false;
-    const isOtherFood = isFood && !isCulinary;
-    hasCulinaryIngredient ||= isCulinary;
-    isCulinary = false;
-    isFood = false;
-    return isOtherFood;
-  });
-  return hasCulinaryIngredient && !hasOtherFood;
+  return (
+    ingredientMarkers.length > 0 &&
+    ingredientMarkers.every(match => isCulinaryMarker(match.value)) &&
+    groupTopLevelWords(words).every(
+      group =>
+        group.some(word => markerWords.has(word)) || !group.some(canNameFood),
+    )
+  );
 }
 
 function isWellKnown({ words }: ParsedList): boolean {
@@ -73,9 +75,7 @@ export function estimateNovaGroup({
     .concat(additives.map(({ code }) => getAdditiveGroup(code)));
   if (groups.includes(4)) return 4;
 
-  const isCulinary =
-    markers.every(match => match.value !== 'processed_food') &&
-    hasOnlyCulinaryIngredients(list, markers);
+  const isCulinary = hasOnlyCulinaryIngredients(list, markers);
   if (groups.includes(3) && !isCulinary) return 3;
   if (!isWellKnown(list)) return null;
   return isCulinary ? 2 : 1;

@@ -3,7 +3,7 @@ import type {
   TermMatch,
   WordRange,
 } from '../../types/ingredientList.type';
-import { isNameWord } from '../terms/wordClasses';
+import { hasClass, isNameWord } from '../terms/wordClasses';
 import {
   findItemEnd,
   findNextItem,
@@ -81,30 +81,63 @@ function findStandaloneSeriesEnd(
     : (endBeforeComma ?? end);
 }
 
+/** Whether the cue opens the list itself: "Ingredients: no added sugar, milk and eggs". */
+function opensList(
+  { words }: ClaimContext,
+  cue: TermMatch,
+  firstEnd: number,
+  end: number,
+): boolean {
+  const coversText = cue.first === 0 && end === words.length - 1;
+  return (
+    coversText ||
+    words[cue.first]?.boundary === 'colon' ||
+    hasClass(words[firstEnd], 'nutrient')
+  );
+}
+
+function findScopeEnd(
+  context: ClaimContext,
+  cue: TermMatch,
+  direction: Direction,
+): number {
+  const { words } = context;
+  const [nearEdge, farEdge] =
+    direction === 1 ? [cue.last, cue.first] : [cue.first, cue.last];
+  const firstEnd = findItemEnd(context, nearEdge, direction);
+  const inlineEnd = findInlineSeriesEnd(context, firstEnd, direction);
+  if (!isClauseEnd(context, farEdge, direction === 1 ? -1 : 1))
+    return inlineEnd;
+
+  const followsSentence =
+    cue.first > 0 && words[cue.first]?.boundary === 'sentence';
+  const isAnnounced =
+    followsSentence || words[cue.last + 1]?.boundary === 'colon';
+  const end = findStandaloneSeriesEnd(
+    context,
+    firstEnd,
+    direction,
+    direction === 1 && isAnnounced,
+  );
+  return direction === 1 && opensList(context, cue, firstEnd, end)
+    ? inlineEnd
+    : end;
+}
+
 /** The words that the claim `cue` is about, or `null` when there are none. */
 export function findClaimScope(
   context: ClaimContext,
   cue: TermMatch,
   direction: Direction,
 ): WordRange | null {
-  const [nearEdge, farEdge] =
-    direction === 1 ? [cue.last, cue.first] : [cue.first, cue.last];
-  const boundary = getBoundary(context, nearEdge, direction);
+  const boundary = getBoundary(
+    context,
+    direction === 1 ? cue.last : cue.first,
+    direction,
+  );
   if (!ATTACHING_BOUNDARIES[direction].includes(boundary)) return null;
-
-  const isStandalone = isClauseEnd(context, farEdge, direction === 1 ? -1 : 1);
-  const firstEnd = findItemEnd(context, nearEdge, direction);
-  const followsSentence =
-    cue.first > 0 && context.words[cue.first]?.boundary === 'sentence';
-  const end = isStandalone
-    ? findStandaloneSeriesEnd(
-        context,
-        firstEnd,
-        direction,
-        boundary === 'colon' || followsSentence,
-      )
-    : findInlineSeriesEnd(context, firstEnd, direction);
+  const end = findScopeEnd(context, cue, direction);
   return direction === 1
-    ? { first: nearEdge + 1, last: end }
-    : { first: end, last: nearEdge - 1 };
+    ? { first: cue.last + 1, last: end }
+    : { first: end, last: cue.first - 1 };
 }

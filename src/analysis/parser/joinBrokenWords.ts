@@ -6,6 +6,7 @@ import { splitCompound } from './splitCompound';
 
 const HYPHEN = /^ ?-\s?$/;
 const MIN_JOINED_LENGTH = 4;
+const MAX_JOINED_LENGTH = 48;
 
 function isBrokenWord(
   lexicon: Lexicon,
@@ -24,7 +25,8 @@ function isBrokenWord(
   if (!isHyphenated && areBothKnown) return false;
 
   const joined = left.token.word + right.token.word;
-  if (joined.length < MIN_JOINED_LENGTH) return false;
+  if (joined.length < MIN_JOINED_LENGTH || joined.length > MAX_JOINED_LENGTH)
+    return false;
   if (findEntry(lexicon, joined, ANY_LANGUAGE_MASK)) return true;
   // "Weizen- und Roggenmehl" has a suspended hyphen.
   if (!isHyphenated || gap === '-' || hasClass(right, 'and')) return false;

@@ -14,7 +14,7 @@ import { cleanText } from './cleanText';
 import { foldCharacters } from './foldCharacters';
 import { markPresence } from './markPresence';
 import { matchTerms } from './matchTerms';
-import { readWords } from './readWords';
+import { readWords, repairWords } from './readWords';
 import { isInciList, isRecognisedList } from './recognizeList';
 import { selectMatches } from './selectMatches';
 
@@ -23,8 +23,8 @@ export interface ParseOptions {
   kind?: ProductKind;
   /** ISO 639-1 code. It breaks ties between languages, and an unreadable one makes recognition stricter. */
   languageHint?: string | null;
-  /** Whether an unknown word is read as a listed word one edit away. Default: true. */
-  allowsEdits?: boolean;
+  /** A name has brand words that resemble terms ("Choco", "Bar"), so nothing in it is guessed. */
+  isName?: boolean;
 }
 
 function groupIngredients(text: string, words: readonly Word[]): Ingredient[] {
@@ -64,7 +64,10 @@ function getStatus(
   languageHint: ParseOptions['languageHint'],
 ): IngredientListStatus {
   if (rawText.length > MAX_INGREDIENTS_LENGTH) return 'too_long';
-  if (rawText.trim() === '') return 'missing';
+  const ending = rawText.trimEnd().slice(-3);
+  if (ending === '') return 'missing';
+  // An ellipsis shows that the list was cut short.
+  if (ending === '...' || ending.endsWith('…')) return 'unrecognised';
   return isRecognisedList(words, matches, languageHint)
     ? 'recognised'
     : 'unrecognised';
@@ -76,15 +79,17 @@ export function parseIngredientList(
   options: ParseOptions = {},
 ): ParsedList {
   const { lexicon, trie } = getTermIndex();
-  const { languageHint, allowsEdits = true } = options;
+  const { languageHint, isName = false } = options;
   const text = cleanText(rawText.slice(0, MAX_INGREDIENTS_LENGTH));
   const foldedText = foldCharacters(text);
-  const words = readWords(lexicon, foldedText, allowsEdits);
+  const literalWords = readWords(lexicon, foldedText);
+  const words = isName ? literalWords : repairWords(lexicon, literalWords);
   const kind = options.kind ?? (isInciList(words) ? 'cosmetic' : 'food');
   const matches = selectMatches(matchTerms(trie, words), {
     words,
     kind,
     languageHint,
+    isName,
   });
   markPresence(words, matches);
   markDerivatives(words, matches);

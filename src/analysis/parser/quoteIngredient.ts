@@ -36,7 +36,7 @@ function findNameEdge(
   return edge;
 }
 
-export function quoteWords(
+function quoteWords(
   { text, words }: ParsedList,
   { first, last }: WordRange,
 ): TextMatch {

@@ -3,7 +3,8 @@ import type { LexiconEntry } from '../../types/term.type';
 import {
   ANY_LANGUAGE_MASK,
   COMPOUND_LANGUAGE_MASK,
-  detectLanguageMaskAround,
+  detectLanguageMask,
+  getSurroundingWords,
 } from '../terms/languages';
 import { findEntry, type Lexicon } from '../terms/lexicon';
 import { classifyBoundary, getDepthAfter, isLineSeparated } from './boundaries';
@@ -97,23 +98,20 @@ function repairWord(
 }
 
 /** Looks up each token of the folded `text`. A compound gives one word for each of its parts. */
-export function readWords(
-  lexicon: Lexicon,
-  text: string,
-  allowsEdits: boolean,
-): Word[] {
-  const tokenWords = joinBrokenWords(
-    lexicon,
-    text,
-    lookUpTokens(lexicon, text),
-  );
-  const words = resolveUnknownWords(tokenWords, false, word =>
+export function readWords(lexicon: Lexicon, text: string): Word[] {
+  const words = joinBrokenWords(lexicon, text, lookUpTokens(lexicon, text));
+  return resolveUnknownWords(words, false, word =>
     splitCompound(lexicon, word, COMPOUND_LANGUAGE_MASK),
   );
-  return resolveUnknownWords(words, true, (word, index) => {
-    const languageMask = detectLanguageMaskAround(words, index);
-    return allowsEdits
-      ? repairWord(lexicon, word, languageMask)
-      : findEmbeddedWords(lexicon, word, languageMask);
-  });
+}
+
+/** Reads each unknown word as a damaged word of the surrounding language. */
+export function repairWords(lexicon: Lexicon, words: Word[]): Word[] {
+  return resolveUnknownWords(words, true, (word, index) =>
+    repairWord(
+      lexicon,
+      word,
+      detectLanguageMask(getSurroundingWords(words, index)),
+    ),
+  );
 }

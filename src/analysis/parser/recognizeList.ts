@@ -5,7 +5,14 @@ import {
   isContentWord,
   isFoodWord,
   isIngredientWord,
+  isNonLatinWord,
 } from '../terms/wordClasses';
+
+interface WordCounts {
+  knownCount: number;
+  foreignCount: number;
+  bestStretchScore: number;
+}
 
 /**
  * A text is a list when `knownShare` of its words are known, or when a stretch
@@ -61,38 +68,50 @@ function namesIngredient(
   );
 }
 
-/** Whether `words` hold an ingredient list in a language that has a term file. */
+function isForeignWord(word: Word): boolean {
+  if (!word.entry) return isNonLatinWord(word);
+  return (
+    !(word.entry.languageMask & READABLE_LANGUAGE_MASK) &&
+    isIngredientWord(word)
+  );
+}
+
+function countWords(contentWords: readonly Word[]): WordCounts {
+  const counts = { knownCount: 0, foreignCount: 0, bestStretchScore: 0 };
+  let score = 0;
+  contentWords.forEach(word => {
+    if (isForeignWord(word)) {
+      counts.foreignCount++;
+      score = Math.max(0, score - FOREIGN_WORD_PENALTY);
+    } else if (isIngredientWord(word)) {
+      counts.knownCount++;
+      score++;
+      if (score > counts.bestStretchScore) counts.bestStretchScore = score;
+    } else if (score > 0) {
+      score--;
+    }
+  });
+  return counts;
+}
+
+/** Whether `words` hold an ingredient list in a readable language. */
 export function isRecognisedList(
   words: readonly Word[],
   matches: readonly TermMatch[],
   languageHint?: string | null,
 ): boolean {
+  const contentWords = words.filter(isContentWord);
+  const { knownCount, foreignCount, bestStretchScore } =
+    countWords(contentWords);
+  const hasForeignWords =
+    foreignCount > MAX_FOREIGN_SHARE * contentWords.length;
   const isHintedUnreadable =
     Boolean(languageHint) &&
     !(getLanguageBit(languageHint) & READABLE_LANGUAGE_MASK);
-  const contentWords = words.filter(isContentWord);
-  let knownCount = 0;
-  let foreignCount = 0;
-  let score = 0;
-  let bestScore = 0;
-  contentWords.forEach(word => {
-    if (word.entry && !(word.entry.languageMask & READABLE_LANGUAGE_MASK)) {
-      if (isIngredientWord(word)) foreignCount++;
-      score = Math.max(0, score - FOREIGN_WORD_PENALTY);
-    } else if (isIngredientWord(word)) {
-      knownCount++;
-      score++;
-      if (score > bestScore) bestScore = score;
-    } else if (score > 0) {
-      score--;
-    }
-  });
-  const hasForeignWords =
-    foreignCount > MAX_FOREIGN_SHARE * contentWords.length;
   const { knownShare, stretchScore } =
     hasForeignWords || isHintedUnreadable ? STRICT_THRESHOLDS : THRESHOLDS;
   const isReadable =
-    bestScore >= stretchScore ||
+    bestStretchScore >= stretchScore ||
     (!hasForeignWords && knownCount >= knownShare * contentWords.length);
   return isReadable && namesIngredient(words, matches);
 }

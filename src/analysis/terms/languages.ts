@@ -50,12 +50,11 @@ export function detectLanguageMask(words: readonly Word[]): number {
   return bestMask;
 }
 
-/** The language of the words on both sides of `index`, since a text can have several. */
-export function detectLanguageMaskAround(
+/** The words that decide the language at `index`, since a text can have several. */
+export function getSurroundingWords(
   words: readonly Word[],
   index: number,
-): number {
+): Word[] {
   const before = words.slice(Math.max(0, index - CONTEXT_WORD_COUNT), index);
-  const after = words.slice(index + 1, index + 1 + CONTEXT_WORD_COUNT);
-  return detectLanguageMask(before.concat(after));
+  return before.concat(words.slice(index + 1, index + 1 + CONTEXT_WORD_COUNT));
 }

@@ -73,10 +73,7 @@ export function addEnding(lexicon: Lexicon, ending: Ending): void {
 function createEntry(lexicon: Lexicon, word: string): LexiconEntry {
   const entry = { word, languageMask: 0, classMask: 0, keys: [word] };
   lexicon.entries.set(word, entry);
-  if (isNumeric(word)) {
-    inheritEntry(entry, NUMERAL_ENTRY);
-    return entry;
-  }
+  if (isNumeric(word)) inheritEntry(entry, NUMERAL_ENTRY);
   appendValue(lexicon.byPrefix, word.slice(0, AFFIX_LENGTH), entry);
   appendValue(lexicon.bySuffix, word.slice(-AFFIX_LENGTH), entry);
   return entry;
@@ -115,20 +112,23 @@ function findBaseEntry(
   return null;
 }
 
-/** A plural in -s can belong to another language than the one that lists it. */
 function findListedBase(
   lexicon: Lexicon,
   { word, languageMask, classMask }: LexiconEntry,
 ): LexiconEntry | null {
+  // A plural in -s can belong to another language than the one that lists it.
+  const isPlural = word.endsWith('s');
   const baseEntry = findBaseEntry(
     lexicon,
     word,
-    word.endsWith('s') ? ~COMPOUND_LANGUAGE_MASK : languageMask,
+    isPlural ? ~COMPOUND_LANGUAGE_MASK : languageMask,
   );
-  // "Rahmen" is listed as prose because it is not a form of "Rahm".
-  const isFalseForm =
-    classMask & ~(baseEntry?.classMask ?? 0) & CLASS_BITS.prose;
-  return isFalseForm ? null : baseEntry;
+  if (!baseEntry || !(baseEntry.classMask & CLASS_BITS.alert)) return baseEntry;
+  // "Rahmen" and "Blüte" have classes of their own: they are not forms of "Rahm" and "Blut".
+  const distinguishingMask =
+    CLASS_BITS.prose | (isPlural ? 0 : CLASS_BITS.descriptor);
+  const ownClassMask = classMask & ~baseEntry.classMask;
+  return ownClassMask & distinguishingMask ? null : baseEntry;
 }
 
 /** Call after the last `addWord`: a listed plural also gets its singular's keys. */

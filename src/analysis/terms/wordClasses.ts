@@ -46,6 +46,8 @@ const FOOD_MASK = CLASS_BITS.plant | CLASS_BITS.food;
 const INGREDIENT_MASK =
   FOOD_MASK | CLASS_BITS.term | CLASS_BITS.descriptor | CLASS_BITS.inci;
 const MIN_CONTENT_WORD_LENGTH = 3;
+const LAST_LATIN_CODE = 0x2af;
+const REPLACEMENT_CHARACTER_CODE = 0xfffd;
 
 function hasAnyClass(word: Word | undefined, classMask: number): boolean {
   return word !== undefined && (word.classMask & classMask) !== 0;
@@ -76,12 +78,19 @@ export function isNumeric(text: string): boolean {
   return firstCharacter <= '9' && firstCharacter >= '0';
 }
 
+export function isNonLatinWord({ token }: Word): boolean {
+  const code = token.word.charCodeAt(0);
+  return code > LAST_LATIN_CODE && code !== REPLACEMENT_CHARACTER_CODE;
+}
+
 /** Whether `word` can name or describe an ingredient that is in the product. */
 export function isContentWord(word: Word): boolean {
   if (word.presence !== 'listed' || word.classMask & FUNCTION_WORD_MASK)
     return false;
   return (
-    word.token.word.length >= MIN_CONTENT_WORD_LENGTH || isIngredientWord(word)
+    word.token.word.length >= MIN_CONTENT_WORD_LENGTH ||
+    isIngredientWord(word) ||
+    isNonLatinWord(word)
   );
 }
 

@@ -1,0 +1,67 @@
+import type { Word } from '../../types/ingredientList.type';
+import type { ProductKind } from '../../types/product.type';
+import { getLanguageBit } from '../terms/languages';
+import { hasClass } from '../terms/wordClasses';
+import type { Candidate } from './matchTerms';
+
+const MAX_DECLARATION_LENGTH = 16;
+
+/** An `allergen` exception also cancels the typical and possible forms of its allergen. */
+function cancelsMatch(exception: Candidate, match: Candidate): boolean {
+  return (
+    exception.value === match.value &&
+    (exception.category === match.category || exception.category === 'allergen')
+  );
+}
+
+/** In "contains wheat, soy milk" a comma is missing: a declaration names allergens, not foods. */
+function joinsDeclaredAllergens(
+  { first, last }: Candidate,
+  words: readonly Word[],
+  cueEnd: number | null,
+): boolean {
+  if (cueEnd === null || first - cueEnd > MAX_DECLARATION_LENGTH) return false;
+  return (
+    words
+      .slice(first, last + 1)
+      .every(word => hasClass(word, 'allergen_name')) &&
+    words
+      .slice(cueEnd + 1, first + 1)
+      .every(word => word.boundary !== 'sentence' && hasClass(word, 'alert'))
+  );
+}
+
+/** Removes the exceptions and the matches that they cancel. Those of INCI apply to cosmetics only. */
+export function applyExceptions(
+  candidates: readonly Candidate[],
+  words: readonly Word[],
+  kind: ProductKind,
+): Candidate[] {
+  const ignoredLanguageBit = kind === 'food' ? getLanguageBit('inci') : 0;
+  const exceptionsByWord = new Map<number, Candidate[]>();
+  let cueEnd: number | null = null;
+  candidates.forEach(candidate => {
+    const { isException, languageBit, value } = candidate.meaning;
+    if (value === 'contains' || value === 'precaution') cueEnd = candidate.last;
+    if (!isException || languageBit === ignoredLanguageBit) return;
+    if (joinsDeclaredAllergens(candidate, words, cueEnd)) return;
+    for (let index = candidate.first; index <= candidate.last; index++) {
+      exceptionsByWord.set(
+        index,
+        [candidate].concat(exceptionsByWord.get(index) ?? []),
+      );
+    }
+  });
+  return candidates.filter(match => {
+    if (match.meaning.isException) return false;
+    for (let index = match.first; index <= match.last; index++) {
+      if (
+        exceptionsByWord
+          .get(index)
+          ?.some(exception => cancelsMatch(exception, match))
+      )
+        return false;
+    }
+    return true;
+  });
+}
