@@ -9,6 +9,11 @@ import {
   NOVA_MARKERS,
 } from './novaMarkers';
 
+const MARKERS_BY_TAG = new Map(
+  Object.values(NOVA_MARKERS).flatMap(marker =>
+    marker.tags.map(tag => [tag, marker] as const),
+  ),
+);
 const GENERIC_ADDITIVE_NAME: LocalizedText = { en: 'additive', es: 'aditivo' };
 
 /** The class that the label gives the additive, or else its usual function. */
@@ -49,9 +54,7 @@ export function explainNovaGroup(
   const textMarkers = findMarkerMatches(reading.list).map(
     match => NOVA_MARKERS[match.value],
   );
-  const tagMarkers = product.novaMarkerTags.map(tag =>
-    Object.values(NOVA_MARKERS).find(marker => marker.tags.includes(tag)),
-  );
+  const tagMarkers = product.novaMarkerTags.map(tag => MARKERS_BY_TAG.get(tag));
   for (const marker of textMarkers.concat(tagMarkers)) {
     if (marker?.group === group) addReason(marker.name);
   }

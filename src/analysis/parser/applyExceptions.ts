@@ -1,6 +1,4 @@
 import type { Word } from '../../types/ingredientList.type';
-import type { ProductKind } from '../../types/product.type';
-import { getLanguageBit } from '../terms/languages';
 import { hasClass } from '../terms/wordClasses';
 import type { Candidate } from './matchTerms';
 
@@ -31,19 +29,17 @@ function joinsDeclaredAllergens(
   );
 }
 
-/** Removes the exceptions and the matches that they cancel. Those of INCI apply to cosmetics only. */
+/** Removes the exceptions and the matches that they cancel. */
 export function applyExceptions(
   candidates: readonly Candidate[],
   words: readonly Word[],
-  kind: ProductKind,
 ): Candidate[] {
-  const ignoredLanguageBit = kind === 'food' ? getLanguageBit('inci') : 0;
   const exceptionsByWord = new Map<number, Candidate[]>();
   let cueEnd: number | null = null;
   candidates.forEach(candidate => {
-    const { isException, languageBit, value } = candidate.meaning;
+    const { isException, value } = candidate.meaning;
     if (value === 'contains' || value === 'precaution') cueEnd = candidate.last;
-    if (!isException || languageBit === ignoredLanguageBit) return;
+    if (!isException) return;
     if (joinsDeclaredAllergens(candidate, words, cueEnd)) return;
     for (let index = candidate.first; index <= candidate.last; index++) {
       exceptionsByWord.set(

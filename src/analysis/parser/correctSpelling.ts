@@ -32,10 +32,8 @@ function undoConfusion(
   MISREADINGS.forEach(misreading => {
     let index = text.indexOf(misreading);
     while (index !== -1) {
-      const [before, after] = [
-        text.slice(0, index),
-        text.slice(index + misreading.length),
-      ];
+      const before = text.slice(0, index);
+      const after = text.slice(index + misreading.length);
       CONFUSIONS[misreading]?.forEach(letters =>
         variants.push(before + letters + after),
       );

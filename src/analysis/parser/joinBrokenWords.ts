@@ -42,19 +42,16 @@ export function joinBrokenWords(
   text: string,
   words: readonly Word[],
 ): Word[] {
-  const result: Word[] = [];
   let left: Word | undefined;
-  words.forEach(word => {
-    const { token } = word;
-    if (left && isBrokenWord(lexicon, text, left, word)) {
-      left.token.word += token.word;
-      left.token.end = token.end;
-      left.entry = findEntry(lexicon, left.token.word, ANY_LANGUAGE_MASK);
-      left.classMask = left.entry?.classMask ?? 0;
-    } else {
+  return words.filter(word => {
+    if (!left || !isBrokenWord(lexicon, text, left, word)) {
       left = word;
-      result.push(word);
+      return true;
     }
+    left.token.word += word.token.word;
+    left.token.end = word.token.end;
+    left.entry = findEntry(lexicon, left.token.word, ANY_LANGUAGE_MASK);
+    left.classMask = left.entry?.classMask ?? 0;
+    return false;
   });
-  return result;
 }

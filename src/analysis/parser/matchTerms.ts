@@ -31,9 +31,9 @@ function insertCandidate(candidates: Candidate[], candidate: Candidate): void {
   candidates[index] = candidate;
 }
 
-/** Every occurrence of a pattern in `words`, by first word, then longest first. */
+/** Every occurrence of a pattern in `words`: by trie, by first word, then longest first. */
 export function matchTerms(
-  trie: TrieNode,
+  tries: readonly TrieNode[],
   words: readonly Word[],
 ): Candidate[] {
   const candidates: Candidate[] = [];
@@ -82,8 +82,9 @@ export function matchTerms(
     if (wildcardNode) visitNode(wildcardNode, first, index);
   }
 
-  words.forEach((word, index) => {
-    if (trie.children) followEdges(trie.children, word, index, index);
+  tries.forEach(({ children }) => {
+    if (children)
+      words.forEach((word, index) => followEdges(children, word, index, index));
   });
   return candidates;
 }

@@ -78,14 +78,15 @@ export function parseIngredientList(
   rawText: string,
   options: ParseOptions = {},
 ): ParsedList {
-  const { lexicon, trie } = getTermIndex();
+  const { lexicon, trie, cosmeticTrie } = getTermIndex();
   const { languageHint, isName = false } = options;
   const text = cleanText(rawText.slice(0, MAX_INGREDIENTS_LENGTH));
   const foldedText = foldCharacters(text);
   const literalWords = readWords(lexicon, foldedText);
   const words = isName ? literalWords : repairWords(lexicon, literalWords);
   const kind = options.kind ?? (isInciList(words) ? 'cosmetic' : 'food');
-  const matches = selectMatches(matchTerms(trie, words), {
+  const tries = kind === 'cosmetic' ? [trie, cosmeticTrie] : [trie];
+  const matches = selectMatches(matchTerms(tries, words), {
     words,
     kind,
     languageHint,

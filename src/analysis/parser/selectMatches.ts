@@ -47,7 +47,7 @@ export function selectMatches(
       !candidate.meaning.isHomograph || isInOwnLanguage(candidate, context),
   );
   return removeOverlaps(
-    applyExceptions(applicable, context.words, context.kind),
+    applyExceptions(applicable, context.words),
     context.words,
   );
 }

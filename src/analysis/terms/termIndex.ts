@@ -27,6 +27,8 @@ import { CLASS_BITS, type WordClass } from './wordClasses';
 export interface TermIndex {
   lexicon: Lexicon;
   trie: TrieNode;
+  /** The exceptions of INCI, which apply to cosmetics only. */
+  cosmeticTrie: TrieNode;
 }
 
 const PATTERN_SYMBOLS = '@*()';
@@ -61,7 +63,13 @@ function addTerm(
 ): void {
   const elements = parsePattern(pattern);
   const classMask = getTermClassMask(meaning);
-  insertPattern(index.trie, elements, meaning);
+  const isCosmeticOnly =
+    meaning.isException && meaning.languageBit === getLanguageBit('inci');
+  insertPattern(
+    isCosmeticOnly ? index.cosmeticTrie : index.trie,
+    elements,
+    meaning,
+  );
   elements
     .flatMap(element => element.alternatives)
     .forEach(key => {
@@ -110,7 +118,11 @@ function addVocabulary(lexicon: Lexicon, language: LanguageTerms): void {
 }
 
 function buildTermIndex(): TermIndex {
-  const index = { lexicon: createLexicon(), trie: createTrieNode() };
+  const index = {
+    lexicon: createLexicon(),
+    trie: createTrieNode(),
+    cosmeticTrie: createTrieNode(),
+  };
   for (const language of LANGUAGE_TERMS) {
     addVocabulary(index.lexicon, language);
     addTermTable(index, language, 'terms');
