@@ -4,15 +4,15 @@ import type { EvaluatedProduct } from '../analysis/compareProducts';
 import { selectAlternatives } from '../analysis/selectAlternatives';
 import { useServices } from '../context/ServicesContext';
 import type { Product } from '../types/product.type';
+import { useEvaluationOptions } from './useEvaluationOptions';
 import { useHousehold } from './useHousehold';
 import { useObservable } from './useObservable';
-import { useTier } from './useTier';
 
 export function useAlternatives(product: Product): EvaluatedProduct[] {
   const { alternatives, device } = useServices();
   const isOnline = useObservable(device.isOnline);
   const household = useHousehold();
-  const tier = useTier();
+  const options = useEvaluationOptions();
   const { data: candidates } = useQuery({
     queryKey: ['alternatives', product.barcode, product.comparisonCategory],
     queryFn: ({ signal }) => alternatives.fetchCandidates(product, signal),
@@ -23,8 +23,8 @@ export function useAlternatives(product: Product): EvaluatedProduct[] {
   return useMemo(
     () =>
       isOnline && candidates
-        ? selectAlternatives(product, candidates, household, tier)
+        ? selectAlternatives(product, candidates, household, options)
         : [],
-    [isOnline, product, candidates, household, tier],
+    [isOnline, product, candidates, household, options],
   );
 }

@@ -2,15 +2,15 @@ import { useCallback } from 'react';
 import { evaluateProduct } from '../analysis/evaluateProduct';
 import type { Evaluation } from '../types/evaluation.type';
 import type { Product } from '../types/product.type';
+import { useEvaluationOptions } from './useEvaluationOptions';
 import { useHousehold } from './useHousehold';
-import { useTier } from './useTier';
 
-/** Returns `evaluateProduct` for the current household and tier. */
+/** Returns `evaluateProduct` for the current household, tier and language. */
 export function useEvaluateProduct(): (product: Product) => Evaluation {
   const household = useHousehold();
-  const tier = useTier();
+  const options = useEvaluationOptions();
   return useCallback(
-    product => evaluateProduct(product, household, tier),
-    [household, tier],
+    product => evaluateProduct(product, household, options),
+    [household, options],
   );
 }
