@@ -100,3 +100,25 @@ test('a provider failure is retried a minute later', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
   expect(getPendingScans()).toEqual([]);
 });
+
+test('a scan that could not be stored reaches the history later, and counts once', async () => {
+  const { restoreConnection, storage, getEntries, getRemainingCount } =
+    await startOfflineResolver({});
+  storage.isWriteFailing = true;
+  await restoreConnection();
+
+  storage.isWriteFailing = false;
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(getEntries()).toHaveLength(1);
+  expect(getRemainingCount()).toBe(4);
+});
+
+test('a scan that is erased during its lookup does not reach the history', async () => {
+  const { restoreConnection, pendingScans, getEntries } =
+    await startOfflineResolver({});
+
+  await Promise.all([restoreConnection(), pendingScans.removeAllScans()]);
+
+  expect(getEntries()).toEqual([]);
+});

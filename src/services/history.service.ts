@@ -1,7 +1,7 @@
 import { createHistoryIndex } from '../storage/userData/historyIndex';
 import {
+  mergeSummaries,
   replaceSummaries,
-  toStoredSummary,
 } from '../storage/userData/storedSummary';
 import type { UserDatabase } from '../storage/userData/userDatabase';
 import { toTimestamp, toTombstone } from '../storage/userData/userRecord';
@@ -22,15 +22,18 @@ export async function createHistoryService(
     loadAll: () => database.runExclusive(index.loadAll),
 
     saveEntry: ({ barcode, scannedAt, product }) =>
-      database.editRecords(() => [
-        {
-          type: 'historyEntry',
-          barcode,
-          scannedAt: toTimestamp(scannedAt),
-          product: toStoredSummary(product),
-          deleted: false,
-        },
-      ]),
+      database.editRecords(async () => {
+        const previous = product.name ? null : await readEntry(barcode);
+        return [
+          {
+            type: 'historyEntry',
+            barcode,
+            scannedAt: toTimestamp(scannedAt),
+            product: mergeSummaries(previous?.product, product),
+            deleted: false,
+          },
+        ];
+      }),
 
     updateSummary: (barcode, product) =>
       database.amendRecords(async () => {

@@ -45,6 +45,19 @@ export function createPendingScanResolver({
     );
   }
 
+  /** Aborts the lookup when the user deletes `scan`, or when signing out erases it. */
+  async function resolveScan(scan: PendingScan): Promise<Product | null> {
+    const controller = new AbortController();
+    const unsubscribe = pendingScans.scans.subscribe(() => {
+      if (!pendingScans.findScan(scan.barcode.code)) controller.abort();
+    });
+    const result = await scans
+      .scanProduct(scan, controller.signal)
+      .catch(() => null);
+    unsubscribe();
+    return result?.status === 'found' ? result.product : null;
+  }
+
   async function resolveBatch(): Promise<Product[]> {
     const oldestScans = pendingScans.scans
       .getValue()
@@ -55,8 +68,8 @@ export function createPendingScanResolver({
     for (const scan of oldestScans) {
       // The user may have deleted or opened it during an earlier lookup of this batch.
       if (!isResolvable(scan)) continue;
-      const result = await scans.scanProduct(scan).catch(() => null);
-      if (result?.status === 'found') resolvedProducts.push(result.product);
+      const product = await resolveScan(scan);
+      if (product) resolvedProducts.push(product);
     }
     return resolvedProducts;
   }

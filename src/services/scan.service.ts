@@ -36,6 +36,10 @@ interface Dependencies {
   onWriteFailure(): void;
 }
 
+function getScanId({ barcode, scannedAt }: ScanRequest): string {
+  return `${barcode.code}/${scannedAt}`;
+}
+
 export function createScanService({
   products,
   quota,
@@ -45,10 +49,14 @@ export function createScanService({
   labelResults,
   onWriteFailure,
 }: Dependencies): ScanService {
-  const countedScanTimes = new Map<string, string>();
+  // A scan whose write failed is counted but not saved, so a later lookup saves it.
+  const countedScanIds = new Set<string>();
+  const savedScanIds = new Set<string>();
 
-  function isCounted({ barcode, scannedAt }: ScanRequest): boolean {
-    return countedScanTimes.get(barcode.code) === scannedAt;
+  async function countScanOnce(scanId: string): Promise<void> {
+    if (countedScanIds.has(scanId)) return;
+    countedScanIds.add(scanId);
+    await quota.countScan();
   }
 
   async function findProduct(
@@ -70,18 +78,19 @@ export function createScanService({
   }
 
   async function recordFoundScan(
-    { barcode, scannedAt }: ScanRequest,
+    scan: ScanRequest,
     product: Product,
   ): Promise<void> {
-    countedScanTimes.set(barcode.code, scannedAt);
+    const { barcode, scannedAt } = scan;
     await Promise.all([
-      quota.countScan(),
+      countScanOnce(getScanId(scan)),
       history.saveEntry({
         barcode: barcode.code,
         scannedAt,
         product: summarizeProduct(product),
       }),
     ]);
+    savedScanIds.add(getScanId(scan));
     await pendingScans.removeScan(barcode.code);
   }
 
@@ -117,14 +126,18 @@ export function createScanService({
   return {
     openProduct,
     async scanProduct(scan, signal) {
-      if (isCounted(scan)) return openProduct(scan.barcode, signal);
-      if (quota.remainingScanCount.getValue() === 0)
+      const scanId = getScanId(scan);
+      if (savedScanIds.has(scanId)) return openProduct(scan.barcode, signal);
+      if (
+        !countedScanIds.has(scanId) &&
+        quota.remainingScanCount.getValue() === 0
+      )
         return { status: 'limit_reached' };
       const result = await findProduct(scan.barcode, signal);
-      // The user left before the answer, so the scan is neither counted nor kept.
+      // An aborted scan is neither counted nor stored.
       if (signal?.aborted) return result;
       // A retry and the pending-scan resolver can look up one scan concurrently.
-      if (!isCounted(scan))
+      if (!savedScanIds.has(scanId))
         await recordScan(scan, result).catch(onWriteFailure);
       return result;
     },

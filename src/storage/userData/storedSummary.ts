@@ -29,13 +29,28 @@ export function toStoredSummary(product: ProductSummary): ProductSummary {
   };
 }
 
-/** Returns a new version of each record whose summary differs from `product`. */
+/** A label result alone has no name, brand or image, so those of `previous` are kept. */
+export function mergeSummaries(
+  previous: ProductSummary | undefined,
+  product: ProductSummary,
+): ProductSummary {
+  return toStoredSummary({
+    ...product,
+    name: product.name ?? previous?.name ?? null,
+    brand: product.brand ?? previous?.brand ?? null,
+    imageUrl: product.imageUrl ?? previous?.imageUrl ?? null,
+  });
+}
+
+/** Returns a new version of each record whose summary `product` changes. */
 export function replaceSummaries(
   records: readonly ProductRecord[],
   product: ProductSummary,
 ): ProductRecord[] {
-  const summary = toStoredSummary(product);
-  return records
-    .filter(record => !isSameJson(record.product, summary))
-    .map(record => ({ ...record, product: summary }));
+  return records.flatMap(record => {
+    const summary = mergeSummaries(record.product, product);
+    return isSameJson(record.product, summary)
+      ? []
+      : [{ ...record, product: summary }];
+  });
 }
