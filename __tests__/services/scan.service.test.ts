@@ -3,6 +3,7 @@ import {
   CONNECTION_FAILURE,
   createScanServices,
 } from '../support/createScanServices';
+import { buildSummary } from '../support/userData/phone';
 
 test('a found product is counted', async () => {
   const { scans, getRemainingCount } = await createScanServices();
@@ -106,4 +107,49 @@ test('an abandoned scan is not counted', async () => {
   const { scans, getRemainingCount } = await createScanServices();
   await scans.scanProduct(buildScan(1), AbortSignal.abort());
   expect(getRemainingCount()).toBe(5);
+});
+
+test('a corrupt value loses no pending scan', async () => {
+  const { scans, lookupProduct, storage } = await createScanServices();
+  lookupProduct.mockResolvedValue(CONNECTION_FAILURE);
+  await scans.scanProduct(buildScan(1));
+  await scans.scanProduct(buildScan(2));
+
+  storage.entries.set('pendingScans/current', '{"version":1,"val');
+
+  expect((await createScanServices(storage)).getPendingScans()).toHaveLength(2);
+});
+
+describe('a failed lookup of a product with a label result', () => {
+  const scan = buildScan(1, new Date('2027-01-05T10:00:00Z'));
+
+  async function createServicesWithLabelResult() {
+    const services = await createScanServices();
+    const barcode = scan.barcode.code;
+    await services.history.saveEntry({
+      ...scan,
+      barcode,
+      product: buildSummary({ name: 'Oat drink' }),
+    });
+    await services.labelResults.saveResult({
+      barcode,
+      ingredientsText: 'Oats',
+      kind: 'food',
+    });
+    services.lookupProduct.mockResolvedValue(CONNECTION_FAILURE);
+    return services;
+  }
+
+  test('keeps the name in the history when it is opened', async () => {
+    const { scans, getEntries } = await createServicesWithLabelResult();
+    await scans.openProduct(scan.barcode);
+    await new Promise(setImmediate);
+    expect(getEntries()).toMatchObject([{ product: { name: 'Oat drink' } }]);
+  });
+
+  test('keeps the name in the history when it is scanned again', async () => {
+    const { scans, getEntries } = await createServicesWithLabelResult();
+    await scans.scanProduct(buildScan(1));
+    expect(getEntries()).toMatchObject([{ product: { name: 'Oat drink' } }]);
+  });
 });

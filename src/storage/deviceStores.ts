@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Entitlement, entitlementSchema } from '../types/billing.type';
 import type { KeyValueStorage } from '../types/device.type';
 import type { PendingScan, ScanCounter } from '../types/scan.type';
+import { createRedundantStore } from './redundantStore';
 import { createVersionedStore, type StoredFormat } from './versionedStore';
 
 export interface ValueStore<Value> {
@@ -29,10 +30,15 @@ function createValueStore<Value>(
   storage: KeyValueStorage,
   format: StoredFormat<Value>,
 ): ValueStore<Value> {
-  const store = createVersionedStore(storage, format);
+  const store = createRedundantStore(
+    storedFormat => createVersionedStore(storage, storedFormat),
+    format,
+  );
   return {
-    readValue: () => store.readOne(VALUE_ID),
-    writeValue: value => store.writeOne(VALUE_ID, value),
+    readValue: async () =>
+      (await store.readMany([VALUE_ID])).get(VALUE_ID) ?? null,
+    writeValue: value =>
+      storage.setMany(Object.fromEntries(store.encodeEntries(VALUE_ID, value))),
   };
 }
 

@@ -33,14 +33,27 @@ async function prepareSyncedPhone() {
   return phone;
 }
 
-test('without an account, a corrupt value loses at most the product record under its key', async () => {
+test('without an account, no corrupt value loses data', async () => {
   for (const { key, phone } of await corruptEachKey(prepareLocalPhone)) {
-    const lostBarcode = /\/(\d{8})$/.exec(key)?.[1];
-    const expected = SAMPLE_DATA.filter(
-      line => !line.endsWith(` ${lostBarcode}`),
-    );
-    expect([key, await listDisplayedData(phone)]).toEqual([key, expected]);
+    expect([key, await listDisplayedData(phone)]).toEqual([key, SAMPLE_DATA]);
   }
+});
+
+test('the first sign-in uploads all data, whichever value is corrupt', async () => {
+  for (const { key, phone } of await corruptEachKey(prepareLocalPhone)) {
+    await phone.signIn();
+    await phone.sync.syncNow();
+    expect([key, await listDisplayedData(phone)]).toEqual([key, SAMPLE_DATA]);
+  }
+});
+
+test('sync restores a record whose value was truncated to nothing', async () => {
+  const phone = await prepareSyncedPhone();
+  for (const key of phone.storage.findKeys('/record/labelResult/'))
+    phone.storage.entries.set(key, '');
+  await listDisplayedData(phone);
+  await phone.sync.syncNow();
+  expect(await listDisplayedData(phone)).toEqual(SAMPLE_DATA);
 });
 
 test('with an account, sync restores any corrupt value', async () => {

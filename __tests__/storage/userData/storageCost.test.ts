@@ -65,6 +65,13 @@ test('without an account, edits and deletions leave no key behind', async () => 
   expect(await phone.storage.getAllKeys()).toEqual(keysBefore);
 });
 
+test('signing in removes the second copy of each record', async () => {
+  const phone = await launchApp();
+  await saveEntries(phone, 1);
+  await phone.signIn();
+  expect(phone.storage.findKeys('/historyEntry/')).toHaveLength(1);
+});
+
 describe('storage traffic grows linearly', () => {
   async function measureFirstSync(entryCount: number) {
     const first = await launchWithEntries(launchSignedIn, entryCount);

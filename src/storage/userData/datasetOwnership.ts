@@ -29,11 +29,14 @@ function stageEmptyDataset(
 async function stageUpload({
   records,
   queue,
-}: UserDatabase): Promise<StagedWrite> {
+}: UserDatabase): Promise<StagedWrite[]> {
   const allRecords = await records.readAll(...UPLOAD_ORDER);
-  return queue.stageAppend(
-    UPLOAD_ORDER.flatMap(type => filterByType(allRecords, type)),
-  );
+  return [
+    queue.stageAppend(
+      UPLOAD_ORDER.flatMap(type => filterByType(allRecords, type)),
+    ),
+    { cleanUp: () => records.removeCopies(allRecords) },
+  ];
 }
 
 /** Queues data that has no owner for upload, keeps the account's own, and erases another's. */
@@ -48,11 +51,15 @@ export function assignDataset(
     const owner = session.getValue().account;
     if (owner === null) {
       const upload = await stageUpload(database);
-      await commitWrites([upload, session.stageUpdate(changes)]);
+      await commitWrites([...upload, session.stageUpdate(changes)]);
     } else if (owner.id === account.id) {
       await commitWrites([session.stageUpdate(changes)]);
     } else {
-      await commitWrites(stageEmptyDataset(database, changes));
+      // An address gets a new account id only after its account was deleted.
+      const wasDeletedElsewhere = owner.email === account.email;
+      await commitWrites(
+        stageEmptyDataset(database, { account, wasDeletedElsewhere }),
+      );
     }
   });
 }
@@ -63,7 +70,7 @@ export function eraseDataset(
   { wasDeletedElsewhere }: Pick<Session, 'wasDeletedElsewhere'>,
 ): Promise<void> {
   return database.runExclusive(async () => {
-    if (database.session.getValue().account === null) return;
+    if (!database.session.hasAccount()) return;
     await database.commitWrites(
       stageEmptyDataset(database, { account: null, wasDeletedElsewhere }),
     );

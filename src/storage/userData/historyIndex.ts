@@ -87,7 +87,8 @@ export function createHistoryIndex(database: UserDatabase): HistoryIndex {
     );
     if (versions.size < index.barcodes.length) return null;
     const records = filterByType([...versions.values()], 'historyEntry');
-    return { entries: records.map(toEntry), isComplete: index.isComplete };
+    const entries = records.map(toEntry).sort(compareEntries);
+    return { entries, isComplete: index.isComplete };
   }
 
   async function rebuildIndex(): Promise<HistoryState> {

@@ -4,8 +4,8 @@ import type { Mutation } from '../../api/schema';
 import { deriveObservable } from '../../helpers/derivedObservable.helper';
 import { createObservable } from '../../helpers/observable.helper';
 import type { Observable } from '../../types/observable.type';
+import { createRedundantStore, type GetStore } from '../redundantStore';
 import type { StoredFormat } from '../versionedStore';
-import { createRedundantStore, type GetStore } from './redundantStore';
 import type { StagedWrite } from './stagedWrite';
 import { userRecordSchema, type UserRecord } from './userRecord';
 

@@ -1,5 +1,6 @@
 import { createObservable } from '../../helpers/observable.helper';
 import type { Observable } from '../../types/observable.type';
+import { createRedundantStore } from '../redundantStore';
 import type { StoredFormat } from '../versionedStore';
 import type { SessionStore } from './sessionStore';
 import type { StagedWrite } from './stagedWrite';
@@ -22,6 +23,7 @@ const RECORD_FORMAT: StoredFormat<UserRecord> = {
 /** Frames can be drawn between the reads of two chunks. */
 const READ_CHUNK_SIZE = 500;
 
+/** Without an account a record is stored twice. With one, the queue or the server has the copy. */
 export interface RecordStore {
   /** The ids that `readLive` or `readAll` could not decode. Sync downloads them again. */
   corruptIds: Observable<string[]>;
@@ -34,31 +36,39 @@ export interface RecordStore {
   readAll<Type extends RecordType>(...types: Type[]): Promise<RecordOf<Type>[]>;
   stageRecords(records: readonly UserRecord[]): StagedWrite;
   stageRemoval(records: readonly UserRecord[]): StagedWrite;
+  removeCopies(records: readonly UserRecord[]): Promise<void>;
   removeCorruptRecords(): Promise<void>;
 }
 
 export function createRecordStore(session: SessionStore): RecordStore {
   const getStore = () => session.getDatasetStore(RECORD_FORMAT);
+  const redundantStore = createRedundantStore(
+    session.getDatasetStore,
+    RECORD_FORMAT,
+  );
   const corruptIds = createObservable<string[]>([]);
 
   function addCorruptIds(ids: string[]): void {
     if (ids.length > 0) corruptIds.setValue([...corruptIds.getValue(), ...ids]);
   }
 
-  async function readRecord(id: string): Promise<UserRecord | null> {
-    const record = await getStore().readOne(id);
-    if (!record && (await session.hasDatasetKey(RECORD_FORMAT, id))) {
-      addCorruptIds([id]);
-    }
-    return record;
+  function readRecords(ids: string[]): Promise<Map<string, UserRecord>> {
+    const store = session.hasAccount() ? getStore() : redundantStore;
+    return store.readMany(ids);
+  }
+
+  async function readRecord(id: string): Promise<UserRecord | undefined> {
+    const record = (await readRecords([id])).get(id);
+    if (record || !session.hasAccount()) return record;
+    if (await session.hasDatasetKey(RECORD_FORMAT, id)) addCorruptIds([id]);
+    return undefined;
   }
 
   async function readLiveRecords(ids: string[]): Promise<UserRecord[]> {
-    const store = getStore();
     const records: UserRecord[] = [];
     for (let start = 0; start < ids.length; start += READ_CHUNK_SIZE) {
       const chunkIds = ids.slice(start, start + READ_CHUNK_SIZE);
-      const chunk = await store.readMany(chunkIds);
+      const chunk = await readRecords(chunkIds);
       records.push(...chunk.values());
       addCorruptIds(chunkIds.filter(id => !chunk.has(id)));
     }
@@ -66,16 +76,17 @@ export function createRecordStore(session: SessionStore): RecordStore {
   }
 
   function encodeRecords(records: readonly UserRecord[]): [string, string][] {
-    const store = getStore();
-    return records.map(record =>
-      store.encodeEntry(getRecordId(record), record),
+    return records.flatMap(record =>
+      session.hasAccount()
+        ? [getStore().encodeEntry(getRecordId(record), record)]
+        : redundantStore.encodeEntries(getRecordId(record), record),
     );
   }
 
   return {
     corruptIds,
     readVersions: async keys =>
-      keys.length > 0 ? getStore().readMany(keys.map(getRecordId)) : new Map(),
+      keys.length > 0 ? readRecords(keys.map(getRecordId)) : new Map(),
     async readLive<Key extends RecordKey>(key: Key) {
       const record = await readRecord(getRecordId(key));
       return record && isLive(record)
@@ -95,9 +106,11 @@ export function createRecordStore(session: SessionStore): RecordStore {
       return {
         // An atomic write cannot remove a key, but an empty value reads as absent.
         entries: encodeRecords(records).map(([key]) => [key, '']),
-        cleanUp: () => getStore().removeMany(records.map(getRecordId)),
+        cleanUp: () => redundantStore.removeMany(records.map(getRecordId)),
       };
     },
+    removeCopies: records =>
+      redundantStore.removeCopies(records.map(getRecordId)),
     async removeCorruptRecords() {
       const store = getStore();
       const ids = corruptIds.getValue();

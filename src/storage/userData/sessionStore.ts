@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { createObservable } from '../../helpers/observable.helper';
 import type { KeyValueStorage } from '../../types/device.type';
 import type { Observable } from '../../types/observable.type';
+import { createRedundantStore, type GetStore } from '../redundantStore';
 import {
   createVersionedStore,
   type StoredFormat,
   type VersionedStore,
 } from '../versionedStore';
-import { createRedundantStore, type GetStore } from './redundantStore';
 import { commitWrites, type StagedWrite } from './stagedWrite';
 
 const sessionSchema = z.object({
@@ -37,6 +37,7 @@ const FIRST_SESSION: Session = {
 };
 
 export interface SessionStore extends Observable<Session> {
+  hasAccount(): boolean;
   /** Returns a store in the current dataset. Do not keep it: the dataset can change. */
   getDatasetStore: GetStore;
   /** Also true for a corrupt value, which a store reads as absent. */
@@ -96,10 +97,11 @@ export async function loadSessionStore(
   return {
     getValue: session.getValue,
     subscribe: session.subscribe,
+    hasAccount: () => session.getValue().account !== null,
     getDatasetStore,
     async hasDatasetKey({ name }, id) {
       const key = `${getDatasetPrefix()}${name}/${id}`;
-      return Boolean((await storage.getMany([key]))[key]);
+      return typeof (await storage.getMany([key]))[key] === 'string';
     },
     stageUpdate,
     removeStaleKeys,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createObservable } from '../../helpers/observable.helper';
 import type { Observable } from '../../types/observable.type';
+import type { GetStore } from '../redundantStore';
 import type { StoredFormat } from '../versionedStore';
-import type { GetStore } from './redundantStore';
 import type { StagedWrite } from './stagedWrite';
 
 const progressSchema = z.object({

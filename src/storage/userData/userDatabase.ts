@@ -1,8 +1,8 @@
 import { createMutex, type RunExclusive } from '../../helpers/mutex.helper';
 import type { KeyValueStorage } from '../../types/device.type';
+import type { GetStore } from '../redundantStore';
 import { createMutationQueue, type MutationQueue } from './mutationQueue';
 import { createRecordStore, type RecordStore } from './recordStore';
-import type { GetStore } from './redundantStore';
 import { loadSessionStore, type SessionStore } from './sessionStore';
 import { commitWrites, type StagedWrite } from './stagedWrite';
 import {
@@ -46,7 +46,7 @@ export interface UserDatabase {
   /** Empties the in-memory state, for a write that switches to an empty dataset. */
   stageReset(): StagedWrite;
   commitWrites(writes: StagedWrite[]): Promise<void>;
-  /** Ignores a failure, because the next start finds the same damage and repairs it. */
+  /** Ignores a failure, because the next start finds the same corruption and repairs it. */
   commitRepair(write: StagedWrite): Promise<void>;
 }
 
@@ -61,9 +61,8 @@ export async function openUserDatabase(
   const progress = createSyncProgressStore(getStore);
   const indexes: RecordIndex[] = [];
   const runExclusive = createMutex();
-  const hasAccount = () => session.getValue().account !== null;
 
-  if (hasAccount()) {
+  if (session.hasAccount()) {
     await Promise.all([queue.loadRange(), progress.loadProgress()]);
   }
 
@@ -85,7 +84,7 @@ export async function openUserDatabase(
       indexes.map(index => index.stageChanges(changes)),
     );
     // Only sync needs tombstones.
-    const recordWrites = hasAccount()
+    const recordWrites = session.hasAccount()
       ? [records.stageRecords(changes)]
       : [
           records.stageRecords(changes.filter(isLive)),
@@ -98,7 +97,7 @@ export async function openUserDatabase(
     if (changes.length === 0) return;
     const validated = changes.map(record => userRecordSchema.parse(record));
     const writes = await stageRecords(validated);
-    if (hasAccount()) writes.push(queue.stageAppend(validated));
+    if (session.hasAccount()) writes.push(queue.stageAppend(validated));
     await commitWrites(storage, writes);
   }
 

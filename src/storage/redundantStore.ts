@@ -1,4 +1,4 @@
-import type { StoredFormat, VersionedStore } from '../versionedStore';
+import type { StoredFormat, VersionedStore } from './versionedStore';
 
 export type GetStore = <Value>(
   format: StoredFormat<Value>,
@@ -8,6 +8,8 @@ export interface RedundantStore<Value> {
   readMany(ids: string[]): Promise<Map<string, Value>>;
   encodeEntries(id: string, value: Value): [key: string, json: string][];
   removeMany(ids: string[]): Promise<void>;
+  /** Keeps each value under its first key only. */
+  removeCopies(ids: string[]): Promise<void>;
 }
 
 /** Stores each value under two keys, for data that nothing else can rebuild. */
@@ -31,5 +33,6 @@ export function createRedundantStore<Value>(
     async removeMany(ids) {
       await Promise.all(getStores().map(store => store.removeMany(ids)));
     },
+    removeCopies: ids => getStore(copyFormat).removeMany(ids),
   };
 }
