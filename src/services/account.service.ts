@@ -12,6 +12,7 @@ import {
 import type { UserDatabase } from '../storage/userData/userDatabase';
 import type { AccountService, AccountState } from '../types/account.type';
 import type { Observable } from '../types/observable.type';
+import type { TokenRevocationService } from './tokenRevocation.service';
 
 const verifyResponseSchema: z.ZodType<VerifyResponse> = z.object({
   token: z.string(),
@@ -24,6 +25,7 @@ interface AccountDependencies {
   credentials: CredentialStore;
   token: Observable<string | null>;
   serverClient: AxiosInstance;
+  tokenRevocation: TokenRevocationService;
 }
 
 /** Resolves to the token of the account that owns the local data. No other token is used. */
@@ -31,14 +33,12 @@ export async function loadAccountToken(
   { session }: UserDatabase,
   credentials: CredentialStore,
 ): Promise<Observable<string | null>> {
-  const token = deriveObservable([session, credentials], () => {
-    const { accountId, token = null } = credentials.getValue() ?? {};
-    return accountId === session.getValue().account?.id ? token : null;
+  await credentials.loadCredentials();
+  return deriveObservable([session, credentials], () => {
+    const stored = credentials.getValue();
+    const { account } = session.getValue();
+    return stored && stored.accountId === account?.id ? stored.token : null;
   });
-  if (session.getValue().account) await credentials.loadCredentials();
-  // The iOS keychain outlives an installation.
-  else void credentials.deleteCredentials();
-  return token;
 }
 
 export function createAccountService({
@@ -46,18 +46,23 @@ export function createAccountService({
   credentials,
   token,
   serverClient,
+  tokenRevocation,
 }: AccountDependencies): AccountService {
   const { session } = database;
   let isDeletingAccount = false;
 
   function getState(): AccountState {
     const { account, wasDeletedElsewhere } = session.getValue();
-    if (!account) return { status: 'signed_out', wasDeletedElsewhere };
+    // A deletion is reported first, also when a new account has replaced the deleted one.
+    if (!account || wasDeletedElsewhere)
+      return { status: 'signed_out', wasDeletedElsewhere };
     const status = token.getValue() ? 'signed_in' : 'expired';
     return { status, email: account.email };
   }
 
-  async function eraseAccount({ wasDeletedElsewhere = false } = {}) {
+  async function eraseAccount({
+    wasDeletedElsewhere = false,
+  } = {}): Promise<void> {
     await eraseDataset(database, { wasDeletedElsewhere });
     await credentials.deleteCredentials();
   }
@@ -96,17 +101,13 @@ export function createAccountService({
       const { accountId } = verified;
       await credentials.saveCredentials({ accountId, token: verified.token });
       await assignDataset(database, { id: accountId, email: verified.email });
+      void tokenRevocation.revokeQueuedTokens();
     },
 
     async signOut() {
-      const revokedToken = token.getValue();
-      await eraseAccount();
-      if (!revokedToken) return;
-      // Signing out neither waits for the server nor depends on its answer.
-      const headers = { Authorization: formatAuthorization(revokedToken) };
-      serverClient
-        .post('/auth/sign-out', undefined, { headers })
-        .catch(() => {});
+      await eraseDataset(database, { wasDeletedElsewhere: false });
+      tokenRevocation.enqueueStoredToken();
+      void tokenRevocation.revokeQueuedTokens();
     },
 
     async deleteAccount() {

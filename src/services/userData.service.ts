@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { createServerClient } from '../config/serverClient';
-import { createObservable } from '../helpers/observable.helper';
+import { createObservable, subscribeToAll } from '../helpers/observable.helper';
 import { createCredentialStore } from '../storage/credentialStore';
 import { openUserDatabase } from '../storage/userData/userDatabase';
 import type { AccountService, SyncService } from '../types/account.type';
@@ -23,6 +23,7 @@ import { createProfileService } from './profile.service';
 import { startLiveUpdates } from './sync/liveUpdates';
 import { createSyncService } from './sync/sync.service';
 import { startSyncScheduler } from './sync/syncScheduler';
+import { createTokenRevocationService } from './tokenRevocation.service';
 
 export interface UserDataDependencies {
   storage: KeyValueStorage;
@@ -71,11 +72,18 @@ export async function createUserDataServices({
   const labelResults = createLabelResultService(database);
 
   const serverClient = createServerClient(apiUrl, token);
+  const tokenRevocation = createTokenRevocationService(
+    credentials,
+    serverClient,
+  );
+  // A token without an account is left by an offline sign-out, or on iOS by an earlier installation.
+  if (!database.session.hasAccount()) tokenRevocation.enqueueStoredToken();
   const account = createAccountService({
     database,
     credentials,
     token,
     serverClient,
+    tokenRevocation,
   });
   const sync = createSyncService({ database, serverClient, token, isOnline });
   const liveUpdateCount = createObservable(0);
@@ -101,7 +109,13 @@ export async function createUserDataServices({
       // The error code of a request tells an expired token from a deleted account.
       onTokenRefused: sync.syncNow,
     });
+    const stopRevocation = subscribeToAll(
+      [isOnline, isForeground],
+      tokenRevocation.revokeQueuedTokens,
+    );
+    void tokenRevocation.revokeQueuedTokens();
     return () => {
+      stopRevocation();
       stopScheduler();
       stopLiveUpdates();
     };
