@@ -13,11 +13,12 @@ interface Props {
   tone: Tone;
 }
 
-/** A carton with a barcode and a badge. Small phones need the space for text and omit it. */
+/** A carton with a barcode and a badge. It is omitted where the text needs its space. */
 export default function PackageIllustration({ icon, tone }: Props): ReactNode {
   const { tones, cardBackground, textPrimary } = usePalette();
   const { fill, border, text } = tones[tone];
-  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null;
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_WINDOW_HEIGHT) return null;
 
   return (
     <View aria-hidden style={styles.illustration}>
