@@ -26,7 +26,8 @@ def decode_photo(content: bytes) -> Image.Image:
         raise ApiError(
             ErrorCode.TOO_MANY_PIXELS, f"The photo has more than {MAX_PIXEL_COUNT} pixels."
         ) from None
-    except (OSError, SyntaxError, ValueError):
+    # Pillow has no common exception type: corrupt EXIF data alone raises five different ones.
+    except Exception:  # noqa: BLE001
         raise ApiError(
             ErrorCode.NOT_AN_IMAGE, "The photo is not a complete JPEG, PNG or WebP image."
         ) from None

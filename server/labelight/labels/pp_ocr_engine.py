@@ -2,13 +2,17 @@
 
 import cv2
 import numpy as np
+from cv2.typing import MatLike
 from PIL.Image import Image
 
 from labelight.labels.extraction.selection import extract_ingredients
-from labelight.labels.ocr.detection import TextDetector
+from labelight.labels.ocr.detection import MAX_INPUT_PIXEL_COUNT, TextDetector
+from labelight.labels.ocr.flattening import flatten_image
+from labelight.labels.ocr.orientation import is_upside_down
 from labelight.labels.ocr.recognition import TextRecognizer
 
 THREAD_COUNT = 2
+COARSE_PIXEL_COUNT = 500_000
 
 
 class PpOcrEngine:
@@ -22,7 +26,20 @@ class PpOcrEngine:
 
     def read_ingredients(self, photo: Image, /) -> str:
         image = cv2.cvtColor(np.asarray(photo), cv2.COLOR_RGB2BGR)
-        upright_image, curves = self._detector.detect_lines(image)
-        lines = self._recognizer.recognize_lines(upright_image, curves)
-        height, width = upright_image.shape[:2]
+        text = self._read_image(image, COARSE_PIXEL_COUNT)
+        if text or photo.width * photo.height <= COARSE_PIXEL_COUNT:
+            return text
+        # Very small print is invisible to the detector at the usual resolution.
+        return self._read_image(image, MAX_INPUT_PIXEL_COUNT)
+
+    def _read_image(self, image: MatLike, coarse_pixel_count: int) -> str:
+        image, coarse_curves = self._detector.detect_coarse_lines(image, coarse_pixel_count)
+        if not coarse_curves:
+            return ""
+        flat_image = flatten_image(image, coarse_curves)
+        if is_upside_down(self._recognizer, image, coarse_curves):
+            flat_image = cv2.rotate(flat_image, cv2.ROTATE_180)
+        curves = self._detector.detect_fine_lines(flat_image, coarse_curves, coarse_pixel_count)
+        lines = self._recognizer.recognize_lines(flat_image, curves)
+        height, width = image.shape[:2]
         return extract_ingredients(lines, aspect_ratio=width / height)

@@ -10,7 +10,7 @@ from enum import StrEnum
 from functools import cache
 from pathlib import Path
 
-from labelight.labels.vocabulary import fold_text, split_words
+from labelight.labels.vocabulary import fold_text
 
 CUES_DIRECTORY = Path(__file__).parent.parent / "data" / "cues"
 
@@ -32,21 +32,18 @@ class CueType(StrEnum):
 
 
 @cache
-def _load_languages() -> dict[str, dict[str, list[str]]]:
-    return {
-        path.stem: tomllib.loads(path.read_text(encoding="utf-8"))
+def load_phrases(cue_type: CueType) -> list[str]:
+    """Return the phrases of `cue_type` in all languages."""
+    return [
+        phrase
         for path in sorted(CUES_DIRECTORY.glob("*.toml"))
-    }
-
-
-@cache
-def get_phrases(cue_type: CueType) -> list[str]:
-    return [phrase for cues in _load_languages().values() for phrase in cues.get(cue_type, [])]
+        for phrase in tomllib.loads(path.read_text(encoding="utf-8")).get(cue_type, [])
+    ]
 
 
 @cache
 def _compile_pattern(cue_type: CueType) -> re.Pattern[str]:
-    alternatives = "|".join(phrase.replace(" ", r"\s*") for phrase in get_phrases(cue_type))
+    alternatives = "|".join(phrase.replace(" ", r"\s*") for phrase in load_phrases(cue_type))
     # The lookahead lets matches overlap.
     return re.compile(rf"(?<![a-z])(?=({alternatives})(?:(?<![a-z])|(?![a-z])))")
 
@@ -59,19 +56,3 @@ def find_cues(cue_type: CueType, text: str) -> list[range]:
 def match_cue(cue_type: CueType, text: str) -> bool:
     """Return whether the first word of `text` starts a phrase of `cue_type`."""
     return bool(_compile_pattern(cue_type).match(re.sub(r"^\W+", "", fold_text(text))))
-
-
-def detect_languages(text: str) -> set[str]:
-    """Return the languages in which `text` can be written: all of them if it gives no evidence."""
-    words = set(split_words(text))
-    matches = {
-        language: words.intersection(cues["common_words"])
-        for language, cues in _load_languages().items()
-    }
-    best = max(matches.values(), key=len)
-    # Related languages share many words, so only the words that differ are compared.
-    return {
-        language
-        for language, matched in matches.items()
-        if len(best - matched) < 2 * (len(matched - best) + 1)
-    }

@@ -4,14 +4,15 @@ import re
 from itertools import pairwise
 from statistics import median
 
+from labelight.labels.extraction.headings import starts_with_heading
 from labelight.labels.geometry import TextLine, measure_offset
-from labelight.labels.vocabulary import is_known_word, measure_ingredient_share
+from labelight.labels.vocabulary import count_letters, is_known_word
 
 MAX_SPACING_RATIO = 1.35
 MAX_HEIGHT_RATIO = 1.45
 MIN_FULL_ROW_SHARE = 0.85
-# A row whose ingredient share is lower than the previous row's by this much has another subject.
-MAX_INGREDIENT_SHARE_DROP = 0.5
+# A row whose share of prose words exceeds the previous row's by this much has another subject.
+MAX_PROSE_SHARE_INCREASE = 0.35
 MAX_CONJUNCTION_LENGTH = 3
 LAST_WORD_PATTERN = re.compile(r"([^\W\d_]+)(-?)$")
 FIRST_WORD_PATTERN = re.compile(r"[^\W\d_]+")
@@ -35,11 +36,12 @@ def split_paragraphs(block: list[TextLine]) -> list[str]:
 def _is_last_row(row: TextLine, next_row: TextLine, column_width: float) -> bool:
     min_height, max_height = sorted((row.curve.height, next_row.curve.height))
     next_word_width = next_row.curve.width * len(next_row.text.split()[0]) / len(next_row.text)
-    share_drop = measure_ingredient_share(row.text) - measure_ingredient_share(next_row.text)
+    prose_increase = count_letters(next_row.text).prose_share - count_letters(row.text).prose_share
     return (
         max_height > MAX_HEIGHT_RATIO * min_height
         or row.curve.width + next_word_width < MIN_FULL_ROW_SHARE * column_width
-        or share_drop > MAX_INGREDIENT_SHARE_DROP
+        or starts_with_heading(next_row.text, row.text)
+        or prose_increase > MAX_PROSE_SHARE_INCREASE
     )
 
 
@@ -52,9 +54,7 @@ def append_row(text: str, row_text: str) -> str:
     tail = first_word[0]
     are_two_words = is_known_word(head) and is_known_word(tail)
     if not hyphen:
-        is_one_word = is_known_word(head + tail) and not (
-            is_known_word(head) or is_known_word(tail)
-        )
+        is_one_word = is_known_word(head + tail) and not are_two_words
         return text + row_text if is_one_word else f"{text} {row_text}"
     if is_known_word(head + tail) or not are_two_words:
         return text.removesuffix("-") + row_text

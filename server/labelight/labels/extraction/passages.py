@@ -1,12 +1,12 @@
 """Groups the sentences of a block into ingredient lists and allergen statements."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 from functools import cached_property
 from itertools import pairwise
 
-from labelight.labels.extraction.cues import detect_languages
+from labelight.labels.extraction.cues import CueType, match_cue
 from labelight.labels.extraction.sentences import (
     Sentence,
     SentenceType,
@@ -14,16 +14,19 @@ from labelight.labels.extraction.sentences import (
     is_bracketed,
     is_nutrition_text,
 )
-from labelight.labels.vocabulary import measure_ingredient_share
+from labelight.labels.vocabulary import count_letters, detect_languages
 
 SEPARATOR_PATTERN = re.compile(r"[,;](?!\d)|[•·(]| - ")
 MIN_LIST_SEPARATOR_COUNT = 2
 MIN_LONG_LIST_SEPARATOR_COUNT = 5
-MIN_LIST_SHARE = 0.6
-MIN_CERTAIN_SHARE = 0.85
-# A sentence with this ingredient share is evidence neither for nor against continuing a passage.
-NEUTRAL_SHARE = 0.6
-INTERRUPTION_COST = 12
+MIN_LIST_SHARE = 0.5
+MIN_CERTAIN_SHARE = 0.75
+MAX_PROSE_SHARE = 0.25
+# One letter of an ingredient word scores 1.
+PROSE_LETTER_COST = 2
+UNKNOWN_LETTER_COST = 0.3
+INTERRUPTION_COST = 35
+COMPLETION_BONUS = 10
 
 
 class PassageType(Enum):
@@ -36,22 +39,29 @@ class PassageType(Enum):
 class Passage:
     text: str
     type: PassageType
+    heading: str = ""
 
     @cached_property
     def languages(self) -> set[str]:
-        return detect_languages(self.text)
+        return detect_languages(f"{self.heading} {self.text}")
 
 
 def find_passages(sentences: list[Sentence]) -> list[Passage]:
+    sentences = _unmark_list_starts(sentences)
     passages = []
-    start = 0
-    while start < len(sentences):
-        end = start + 1
-        if passage_type := _get_passage_type(sentences[start]):
-            end = start + _measure_passage(sentences[start:], passage_type)
-            texts = [item.text for item in sentences[start:end] if _is_content(item)]
-            passages.append(Passage(" ".join(texts), passage_type))
-        start = end
+    end = 0
+    for index, sentence in enumerate(sentences):
+        passage_type = _get_passage_type(sentence)
+        if index < end or passage_type is None:
+            continue
+        start = index
+        if passage_type is PassageType.LIST_WITHOUT_HEADING:
+            while start > end and _is_earlier_item(sentences[start - 1], sentences[start]):
+                start -= 1
+        end = index + _measure_passage(sentences[index:], passage_type)
+        text = " ".join(item.text for item in sentences[start:end] if _is_content(item))
+        heading = sentence.text if sentence.type is SentenceType.HEADING else ""
+        passages.append(Passage(text, passage_type, heading))
     return passages
 
 
@@ -67,14 +77,28 @@ def is_long_list(text: str) -> bool:
     return _is_list(text, MIN_LONG_LIST_SEPARATOR_COUNT, MIN_CERTAIN_SHARE)
 
 
+def _unmark_list_starts(sentences: list[Sentence]) -> list[Sentence]:
+    """After a heading, a sentence that starts like a note is the list: "Gluten-free oats"."""
+    return sentences[:1] + [
+        replace(sentence, type=SentenceType.UNMARKED)
+        if previous.type is SentenceType.HEADING
+        and sentence.type is not SentenceType.HEADING
+        and not match_cue(CueType.SECTION, sentence.text)
+        else sentence
+        for previous, sentence in pairwise(sentences)
+    ]
+
+
 def _is_list(
     text: str,
     min_separator_count: int = MIN_LIST_SEPARATOR_COUNT,
     min_share: float = MIN_LIST_SHARE,
 ) -> bool:
+    letters = count_letters(text)
     return (
         len(SEPARATOR_PATTERN.findall(text)) >= min_separator_count
-        and measure_ingredient_share(text) >= min_share
+        and letters.ingredient_share >= min_share
+        and letters.prose_share <= MAX_PROSE_SHARE
         and not is_nutrition_text(text)
     )
 
@@ -98,8 +122,17 @@ def _get_passage_type(sentence: Sentence) -> PassageType | None:
 def _is_content(sentence: Sentence) -> bool:
     """Return False for a heading, and for text of a neighbouring column within a passage."""
     if sentence.type is SentenceType.OTHER_SUBJECT:
-        return _is_list(sentence.text, min_separator_count=1)
+        return _is_list(sentence.text, min_share=MIN_CERTAIN_SHARE)
     return sentence.type is not SentenceType.HEADING
+
+
+def _is_earlier_item(sentence: Sentence, list_start: Sentence) -> bool:
+    """Return whether only a misread comma separates `sentence` from the list that follows it."""
+    return (
+        sentence.type is SentenceType.UNMARKED
+        and not list_start.starts_paragraph
+        and count_letters(sentence.text).ingredient_share >= MIN_LIST_SHARE
+    )
 
 
 def _measure_passage(sentences: list[Sentence], passage_type: PassageType) -> int:
@@ -108,14 +141,21 @@ def _measure_passage(sentences: list[Sentence], passage_type: PassageType) -> in
     A full stop can be a misread comma and a row can be illegible, so the passage does not end at
     the first doubtful sentence. It ends where the sum of the sentences' scores is highest.
     """
-    languages = detect_languages(sentences[0].text)
+    text = sentences[0].text
     totals = [0.0]
     for previous, sentence in pairwise(sentences):
-        languages &= detect_languages(sentence.text)
-        if not languages or _starts_next_passage(sentence, passage_type):
+        if _is_translation(sentence, text) or _starts_next_passage(sentence, passage_type):
             break
         totals.append(totals[-1] + _score_continuation(previous, sentence))
+        text += f" {sentence.text}"
     return 1 + totals.index(max(totals))
+
+
+def _is_translation(sentence: Sentence, preceding_text: str) -> bool:
+    """The language of a few words is too uncertain to end a list within its paragraph."""
+    if not preceding_text.endswith(".") or not sentence.starts_paragraph:
+        return False
+    return detect_languages(preceding_text).isdisjoint(detect_languages(sentence.text))
 
 
 def _starts_next_passage(sentence: Sentence, current_type: PassageType) -> bool:
@@ -129,17 +169,21 @@ def _score_continuation(previous: Sentence, sentence: Sentence) -> float:
     if not _is_content(sentence):
         return -INTERRUPTION_COST
     text = sentence.text
-    score = sum(map(str.isalpha, text)) * (measure_ingredient_share(text) - NEUTRAL_SHARE)
+    letters = count_letters(text)
+    score = (
+        letters.ingredient
+        - PROSE_LETTER_COST * letters.prose
+        - UNKNOWN_LETTER_COST * letters.unknown
+    )
     if _is_introduction(previous):
         return max(score, 1)
     if sentence.type is SentenceType.OTHER_SUBJECT:
         return score - INTERRUPTION_COST
     if not previous.text.endswith("."):
-        return score
+        return score + COMPLETION_BONUS * text.endswith(".")
     # A title or a table cell can consist of ingredient words, but it has no punctuation.
-    if sentence.starts_paragraph and not text.endswith(".") and "," not in text:
-        return -INTERRUPTION_COST
-    return score
+    is_unpunctuated = sentence.starts_paragraph and not text.endswith(".") and "," not in text
+    return -INTERRUPTION_COST if is_unpunctuated else score
 
 
 def _is_introduction(sentence: Sentence) -> bool:

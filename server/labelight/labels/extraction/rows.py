@@ -25,18 +25,14 @@ MIN_COLUMN_ROW_COUNT = 4
 def join_rows(lines: list[TextLine]) -> list[TextLine]:
     """Return `lines` with the widely spaced words of justified text joined into one line."""
     rows = sorted(lines, key=lambda line: float(line.curve.ys.mean()))
-    index = 0
-    while index < len(rows):
-        row = rows[index]
-        neighbour = _find_right_neighbour(row, rows)
+    for row in list(rows):
+        neighbour = _find_right_neighbour(row, rows) if row in rows else None
         if neighbour and _is_same_row(row, neighbour, rows):
             curve = join_curves([row.curve, neighbour.curve])
-            rows[index] = joined = TextLine(f"{row.text} {neighbour.text}", curve)
+            rows[rows.index(row)] = TextLine(f"{row.text} {neighbour.text}", curve)
             rows.remove(neighbour)
-            index = rows.index(joined)
-        else:
-            index += 1
-    return rows
+    # A joined row can span the gaps of the rows above and below it, which then join too.
+    return rows if len(rows) == len(lines) else join_rows(rows)
 
 
 def _find_right_neighbour(row: TextLine, rows: list[TextLine]) -> TextLine | None:
@@ -55,17 +51,22 @@ def _is_same_row(left: TextLine, right: TextLine, rows: list[TextLine]) -> bool:
     min_height, height = sorted((left.curve.height, right.curve.height))
     if height > MAX_HEIGHT_RATIO * min_height or match_cue(CueType.SECTION, right.text):
         return False
-    others = [row.curve for row in rows if row is not left and row is not right]
     gap = (right.curve.left - left.curve.right) / height
-    if gap > MIN_GUTTER_WIDTH and _is_gutter(left.curve, right.curve, others):
-        return False
-    if gap < MAX_WORD_GAP:
+    if gap < MIN_GUTTER_WIDTH:
         return True
-    return any(
-        measure_overlap(other, left.curve) > height
-        and measure_overlap(other, right.curve) > min(height, right.curve.width / 2)
-        and abs(measure_offset(left.curve, other)) < MAX_NEIGHBOUR_OFFSET * height
-        for other in others
+    others = [row.curve for row in rows if row is not left and row is not right]
+    is_spanned = any(_spans_gap(other, left.curve, right.curve) for other in others)
+    if is_spanned and len(right.text.split()) == 1:
+        return True
+    return (is_spanned or gap < MAX_WORD_GAP) and not _is_gutter(left.curve, right.curve, others)
+
+
+def _spans_gap(other: TextCurve, left: TextCurve, right: TextCurve) -> bool:
+    """Return whether `other` is an adjacent row that runs along both `left` and `right`."""
+    return (
+        measure_overlap(other, left) > left.height
+        and measure_overlap(other, right) > min(right.height, right.width / 2)
+        and abs(measure_offset(left, other)) < MAX_NEIGHBOUR_OFFSET * left.height
     )
 
 

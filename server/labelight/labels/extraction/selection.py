@@ -1,12 +1,10 @@
 """Chooses the passages that make up the response, in one language."""
 
-from statistics import fmean
-
 from labelight.labels.extraction.blocks import build_blocks
 from labelight.labels.extraction.cues import CueType
+from labelight.labels.extraction.main_list import choose_main_list, find_cropped_list
 from labelight.labels.extraction.paragraphs import split_paragraphs
 from labelight.labels.extraction.passages import (
-    MIN_CERTAIN_SHARE,
     Passage,
     PassageType,
     find_passages,
@@ -15,18 +13,10 @@ from labelight.labels.extraction.passages import (
 )
 from labelight.labels.extraction.rows import join_rows
 from labelight.labels.extraction.sentences import (
-    Sentence,
-    SentenceType,
     find_statement_cues,
     split_sentences,
 )
 from labelight.labels.geometry import TextLine
-from labelight.labels.vocabulary import count_ingredient_letters, measure_ingredient_share
-
-# The app's own languages are chosen unless another translation is clearly more complete.
-LANGUAGE_WEIGHTS = {"en": 1.4, "es": 1.3, "other": 0.5}
-HEADING_WEIGHT = 2
-MIN_CROP_ASPECT_RATIO = 3
 
 
 def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
@@ -41,10 +31,9 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     passages = [passage for block in blocks for passage in find_passages(block) if passage.text]
     statements = [passage for passage in passages if passage.type is PassageType.STATEMENT]
     lists = [passage for passage in passages if passage.type is not PassageType.STATEMENT]
-    lists = lists or _find_cropped_list(blocks, aspect_ratio)
-    if not lists:
+    main_list = choose_main_list(lists, blocks) or find_cropped_list(blocks, aspect_ratio)
+    if main_list is None:
         return ""
-    main_list = max(lists, key=_score_list)
     selected = _select_lists(lists, main_list)
     rejected = [passage for passage in lists if passage not in selected]
     statements += filter(None, map(find_trailing_statement, rejected))
@@ -52,39 +41,16 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     return _join_texts(list(dict.fromkeys(passage.text for passage in selected)))
 
 
-def _find_cropped_list(blocks: list[list[Sentence]], aspect_ratio: float) -> list[Passage]:
-    """Accept one or two ingredients without a heading if the photo shows no other text.
-
-    A product's name on the front has the same words, but neither punctuation nor a narrow crop.
-    """
-    texts = [item.text for block in blocks for item in block if item.type is SentenceType.UNMARKED]
-    if (
-        len(blocks) != 1
-        or len(texts) != 1
-        or measure_ingredient_share(texts[0]) < MIN_CERTAIN_SHARE
-    ):
-        return []
-    if aspect_ratio < MIN_CROP_ASPECT_RATIO and not set(texts[0]) & set(".,%"):
-        return []
-    return [Passage(texts[0], PassageType.LIST_WITHOUT_HEADING)]
-
-
-def _score_list(passage: Passage) -> float:
-    weight = fmean(LANGUAGE_WEIGHTS.get(language, 1) for language in passage.languages)
-    if passage.type is PassageType.LIST_WITH_HEADING:
-        weight *= HEADING_WEIGHT
-    return weight * count_ingredient_letters(passage.text) * measure_ingredient_share(passage.text)
-
-
 def _select_lists(lists: list[Passage], main_list: Passage) -> list[Passage]:
     """Keep the lists of a multipack and the rest of a list in another column, not translations."""
+    is_unfinished = main_list.text.endswith((",", ";"))
     selected = [
         passage
-        for passage in lists
-        if passage is main_list
+        for passage in dict.fromkeys([*lists, main_list])
+        if passage == main_list
         or (
             passage.languages & main_list.languages
-            and (passage.type is PassageType.LIST_WITH_HEADING or is_long_list(passage.text))
+            and (passage.heading or is_unfinished or is_long_list(passage.text))
         )
     ]
     return sorted(selected, key=lambda passage: passage.type is PassageType.LIST_WITHOUT_HEADING)

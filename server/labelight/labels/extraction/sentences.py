@@ -68,7 +68,8 @@ def is_nutrition_text(text: str) -> bool:
 
 
 def is_bracketed(text: str, index: int) -> bool:
-    return any(index in range(*match.span()) for match in BRACKETS_PATTERN.finditer(text))
+    pairs = (range(*match.span()) for match in BRACKETS_PATTERN.finditer(text))
+    return text[:index].endswith("(") or any(index in pair for pair in pairs)
 
 
 def _find_section_starts(paragraph: str) -> list[int]:

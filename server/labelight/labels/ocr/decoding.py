@@ -6,8 +6,9 @@ from dataclasses import dataclass
 import numpy as np
 
 from labelight.labels.geometry import FloatArray
+from labelight.labels.ocr.spelling import copy_case, repair_notation
 from labelight.labels.ocr.word_search import BLANK, Frame, WordSearch
-from labelight.labels.vocabulary import is_known_word, load_vocabulary
+from labelight.labels.vocabulary import count_letters, is_known_word, load_vocabulary
 
 # The model also knows 18,000 symbols of other scripts, which it reports for logos and textures.
 LATIN_SYMBOL_PATTERN = re.compile(r"[\x20-\u017f\u2013\u2014\u2018\u2019\u201c\u201d•€™]?")
@@ -26,6 +27,12 @@ class Transcription:
     confidence: float
     # The position of each uncorrected character, as a fraction of the strip's width.
     character_positions: FloatArray
+
+    @property
+    def legibility(self) -> float:
+        """A score for comparing readings of one line, in which known words count twice."""
+        letters = count_letters(self.text)
+        return self.confidence * (len(self.text) + letters.ingredient + letters.prose)
 
 
 class TextDecoder:
@@ -54,14 +61,19 @@ class TextDecoder:
                 start -= 1
             while end < len(best_symbols) and best_symbols[end] in (0, best_symbols[end - 1]):
                 end += 1
-            frames = [self._get_symbol_costs(row) for row in probabilities[start:end]]
-            return self._word_search.correct_word(match[0], frames)
+            return self._correct_word(match[0], probabilities[start:end])
 
+        corrected_text = CORRECTABLE_WORD_PATTERN.sub(correct_match, text)
         return Transcription(
-            CORRECTABLE_WORD_PATTERN.sub(correct_match, text).strip(),
+            " ".join(repair_notation(corrected_text).split()),
             float(probabilities[frame_indexes].max(axis=1).mean()) if text else 0.0,
             (frame_indexes + 0.5) / len(probabilities),
         )
+
+    def _correct_word(self, word: str, probabilities: FloatArray) -> str:
+        frames = [self._get_symbol_costs(row) for row in probabilities]
+        correction = self._word_search.correct_word(word, frames)
+        return word if correction == word else copy_case(word, correction)
 
     def _get_symbol_costs(self, probabilities: FloatArray) -> Frame:
         best_indexes = np.argsort(-probabilities)[:MAX_SYMBOLS_PER_FRAME]

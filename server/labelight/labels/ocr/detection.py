@@ -1,4 +1,4 @@
-"""Finds the text lines of a photo in two passes: as it was taken, then upright and flattened."""
+"""Finds the centre line of each line of text."""
 
 import math
 
@@ -7,54 +7,50 @@ import numpy as np
 from cv2.typing import MatLike
 
 from labelight.labels.geometry import TextCurve
-from labelight.labels.ocr.flattening import flatten_image
-from labelight.labels.ocr.models import DETECTION_MODEL, ORIENTATION_MODEL, OcrModel
-from labelight.labels.ocr.orientation import estimate_text_angle, is_upside_down, rotate_image
+from labelight.labels.ocr.models import DETECTION_MODEL, OcrModel
+from labelight.labels.ocr.orientation import estimate_text_angle, rotate_image
 from labelight.labels.ocr.tracing import trace_curves
 
 INPUT_SIDE_MULTIPLE = 32
 MAX_INPUT_SIDE = 2560
-FIRST_PASS_PIXEL_COUNT = 500_000
-MAX_PIXEL_COUNT = 1_500_000
-# The height in pixels to which the second pass scales the small print.
+MAX_INPUT_PIXEL_COUNT = 1_500_000
+MIN_FINE_SCALE_RATIO = 0.8
+# The height in pixels to which fine detection scales the small print.
 TARGET_LINE_HEIGHT = 24
-MIN_SECOND_PASS_SCALE_RATIO = 0.7
 MAX_SKEW_DEGREES = 10
 
 
 class TextDetector:
     def __init__(self, thread_count: int) -> None:
-        self._detection_model = OcrModel(DETECTION_MODEL, thread_count)
-        self._orientation_model = OcrModel(ORIENTATION_MODEL, thread_count=1)
+        self._model = OcrModel(DETECTION_MODEL, thread_count)
 
-    def detect_lines(self, photo: MatLike) -> tuple[MatLike, list[TextCurve]]:
-        """Return the upright, flattened image and its lines."""
-        scale = _get_scale(photo, FIRST_PASS_PIXEL_COUNT)
-        image, probabilities = photo, self._compute_probabilities(photo, scale)
+    def detect_coarse_lines(
+        self, photo: MatLike, pixel_count: int
+    ) -> tuple[MatLike, list[TextCurve]]:
+        """Return `photo` rotated so that its lines are about horizontal, and those lines."""
+        probabilities = self._compute_probabilities(photo, _get_scale(photo, pixel_count))
         if abs(angle := estimate_text_angle(probabilities)) > MAX_SKEW_DEGREES:
-            image, probabilities = rotate_image(image, angle), rotate_image(probabilities, angle)
-        curves = _trace_image_curves(probabilities, image)
-        if not curves:
-            return image, []
+            photo, probabilities = rotate_image(photo, angle), rotate_image(probabilities, angle)
+        return photo, _trace_image_curves(probabilities, photo)
 
-        flat_image = flatten_image(image, curves)
-        if is_upside_down(self._orientation_model, image, curves):
-            flat_image = rotate_image(flat_image, 180)
+    def detect_fine_lines(
+        self, image: MatLike, coarse_curves: list[TextCurve], coarse_pixel_count: int
+    ) -> list[TextCurve]:
+        """Return the lines of `image`, detected at the scale that suits its small print."""
         scale = max(
-            TARGET_LINE_HEIGHT / _get_small_print_height(curves),
-            MIN_SECOND_PASS_SCALE_RATIO * scale,
+            TARGET_LINE_HEIGHT / _get_small_print_height(coarse_curves),
+            MIN_FINE_SCALE_RATIO * _get_scale(image, coarse_pixel_count),
         )
-        probabilities = self._compute_probabilities(flat_image, scale)
-        return flat_image, _trace_image_curves(probabilities, flat_image)
+        return _trace_image_curves(self._compute_probabilities(image, scale), image)
 
     def _compute_probabilities(self, image: MatLike, scale: float) -> MatLike:
         """Return the probability of text at each pixel of `image`, resized by `scale`."""
-        scale = min(scale, _get_scale(image, MAX_PIXEL_COUNT))
+        scale = min(scale, _get_scale(image, MAX_INPUT_PIXEL_COUNT))
         size = [math.ceil(side * scale) for side in image.shape[1::-1]]
         input_size = [math.ceil(side / INPUT_SIDE_MULTIPLE) * INPUT_SIDE_MULTIPLE for side in size]
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
         model_input = cv2.resize(image, input_size, interpolation=interpolation)
-        return cv2.resize(self._detection_model.run_inference(model_input).squeeze(axis=0), size)
+        return cv2.resize(self._model.run_inference(model_input).squeeze(axis=0), size)
 
 
 def _get_scale(image: MatLike, pixel_count: int) -> float:

@@ -13,7 +13,7 @@ from labelight.labels.geometry import FloatArray, TextCurve
 # The degrees in x and y of the polynomial that gives the slope of the text at each point.
 SLOPE_DEGREES = [5, 2]
 MIN_SAMPLE_COUNT = 20
-REGULARIZATION = 0.3
+REGULARIZATION = 0.05
 FIT_ITERATION_COUNT = 4
 OUTLIER_SLOPE_ERROR = 0.08
 MAX_SLOPE = 1.0
@@ -27,7 +27,8 @@ class SlopeField:
         self._x_range = (xs.min(), xs.max() + 1)
         self._y_range = (ys.min(), ys.max() + 1)
         terms = self._compute_terms(xs, ys)
-        penalty = REGULARIZATION * np.identity(terms.shape[1])
+        degrees = np.indices([degree + 1 for degree in SLOPE_DEGREES]).sum(axis=0).ravel()
+        penalty = REGULARIZATION * np.diag(degrees**3)
         weights = np.ones(len(slopes))
         for _ in range(FIT_ITERATION_COUNT):
             weighted = terms.T * weights

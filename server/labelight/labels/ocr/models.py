@@ -14,7 +14,6 @@ from onnxruntime import InferenceSession, SessionOptions
 from labelight.labels.geometry import FloatArray
 
 DETECTION_MODEL = "PP-OCRv6_det_small.onnx"
-ORIENTATION_MODEL = "ch_ppocr_mobile_v2.0_cls_mobile.onnx"
 RECOGNITION_MODEL = "PP-OCRv6_rec_small.onnx"
 
 

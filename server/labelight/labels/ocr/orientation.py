@@ -7,12 +7,15 @@ import numpy as np
 from cv2.typing import MatLike
 
 from labelight.labels.geometry import TextCurve
-from labelight.labels.ocr.models import OcrModel
-from labelight.labels.ocr.strips import extract_strip, get_uniform_columns
+from labelight.labels.ocr.recognition import TextRecognizer
+from labelight.labels.ocr.strips import extract_strip, get_stroke_columns
 from labelight.labels.ocr.tracing import find_text_regions
 
-SAMPLE_COUNT = 12
-SAMPLE_WIDTH = 192
+MAX_SAMPLE_COUNT = 8
+SAMPLE_WIDTH = 320
+DECISIVE_LEAD = 20
+# The model partly reads inverted text too, but not with this confidence.
+DECISIVE_CONFIDENCE = 0.96
 
 
 def estimate_text_angle(probabilities: MatLike) -> float:
@@ -25,16 +28,21 @@ def estimate_text_angle(probabilities: MatLike) -> float:
     return math.degrees(math.atan2(direction.imag, direction.real)) / 2
 
 
-def is_upside_down(model: OcrModel, image: MatLike, curves: list[TextCurve]) -> bool:
-    """Sum the output of `model` over the longest lines, since it is unreliable on a single one."""
-    score = 0.0
-    for curve in sorted(curves, key=lambda curve: curve.height / curve.width)[:SAMPLE_COUNT]:
-        columns = get_uniform_columns(curve)
+def is_upside_down(recognizer: TextRecognizer, image: MatLike, curves: list[TextCurve]) -> bool:
+    """Read parts of the longest lines both ways up, until one way is clearly more legible."""
+    upright_lead = 0.0
+    for curve in sorted(curves, key=lambda curve: -curve.width)[:MAX_SAMPLE_COUNT]:
+        columns = get_stroke_columns(image, curve)
         start = max((len(columns) - SAMPLE_WIDTH) // 2, 0)
-        sample_columns = np.linspace(columns[start], columns[-start - 1], SAMPLE_WIDTH)
-        sample = extract_strip(image, curve, sample_columns)
-        score += model.run_inference(sample)[1] - model.run_inference(sample[::-1, ::-1])[1]
-    return score > 0
+        sample = extract_strip(image, curve, columns[start : start + SAMPLE_WIDTH])
+        upright = recognizer.transcribe_strip(sample)
+        if upright.confidence > DECISIVE_CONFIDENCE and upright.legibility > DECISIVE_LEAD:
+            return False
+        upright_lead += upright.legibility
+        upright_lead -= recognizer.transcribe_strip(sample[::-1, ::-1]).legibility
+        if abs(upright_lead) > DECISIVE_LEAD:
+            break
+    return upright_lead < 0
 
 
 def rotate_image(image: MatLike, degrees: float) -> MatLike:

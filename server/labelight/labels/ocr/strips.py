@@ -9,9 +9,11 @@ from labelight.labels.geometry import FloatArray, TextCurve
 STRIP_HEIGHT = 48
 MIN_STRIP_WIDTH = 16
 MAX_STRIP_WIDTH = 4000
+# In strip columns. The model emits one symbol per 8 columns and drops letters that are denser.
+STROKE_PITCH = 15
 MIN_STRETCH = 0.7
 MAX_STRETCH = 3.0
-DENSITY_SMOOTHING_COLUMNS = 60
+DENSITY_SMOOTHING_COLUMNS = 120
 
 
 def get_uniform_columns(curve: TextCurve, stretch: float = 1.0) -> FloatArray:
@@ -36,7 +38,12 @@ def extract_strip(image: MatLike, curve: TextCurve, columns: FloatArray) -> MatL
     return cv2.resize(strip, (len(columns), STRIP_HEIGHT), interpolation=cv2.INTER_AREA)
 
 
-def find_strokes(image: MatLike, curve: TextCurve) -> FloatArray:
+def get_stroke_columns(image: MatLike, curve: TextCurve) -> FloatArray:
+    """Return columns that give the letters of an unread line a width that suits the recogniser."""
+    return get_equalized_columns(curve, _find_strokes(image, curve), STROKE_PITCH)
+
+
+def _find_strokes(image: MatLike, curve: TextCurve) -> FloatArray:
     """Return the x coordinate of each letter stroke that crosses the middle of the line."""
     columns = get_uniform_columns(curve, stretch=1.5)
     strip = cv2.cvtColor(extract_strip(image, curve, columns), cv2.COLOR_BGR2GRAY)
