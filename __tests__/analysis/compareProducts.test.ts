@@ -65,3 +65,13 @@ test('prepared nutrition is not ranked against nutrition as sold', () => {
     getBetterIndex('salt', prepared, { nutriments: { salt: 9 } }),
   ).toBeNull();
 });
+
+test('amounts that display as equal have no winner', () => {
+  expect(
+    getBetterIndex(
+      'fat',
+      { nutriments: { fat: 14.31 } },
+      { nutriments: { fat: 14.34 } },
+    ),
+  ).toBeNull();
+});

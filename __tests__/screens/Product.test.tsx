@@ -27,11 +27,6 @@ test.each([
   ],
   ['that nothing is known', SAMPLE_BARCODES.noIngredientList, 'Not rated'],
   [
-    'unknown rather than no additives',
-    SAMPLE_BARCODES.noIngredientList,
-    /^Unknown: there is no ingredient list/,
-  ],
-  [
     'a store-internal code',
     SAMPLE_BARCODES.storeInternalCode,
     /shop's own barcode/,
@@ -134,4 +129,13 @@ test('shared text has the verdict and nothing from the profile', async () => {
     /^Sauce Ketchup\nHeinz\nProcessed\nScore \d+ out of 100/,
   );
   expect(text).not.toMatch(/Leo|celery/i);
+});
+
+test('a product without a list is not shown as free of additives', async () => {
+  const app = await renderApp();
+  await app.scanBarcode(SAMPLE_BARCODES.noIngredientList);
+  await screen.findByText('Ingredients');
+
+  expect(screen.getAllByText('Unknown')).toHaveLength(3);
+  expect(screen.queryByText(/^No additives/)).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { roundNutrient } from '../helpers/format.helper';
 import type { Evaluation } from '../types/evaluation.type';
 import type { Nutrient, Product } from '../types/product.type';
 
@@ -66,8 +67,10 @@ function getValue(
       return evaluation.scoreParts.additives === null
         ? null
         : evaluation.additives.length;
-    default:
-      return product.nutriments[criterion];
+    default: {
+      const amount = product.nutriments[criterion];
+      return amount === null ? null : roundNutrient(criterion, amount);
+    }
   }
 }
 

@@ -12,6 +12,12 @@ export interface Formatters {
   formatWeekday(time: Time): string;
 }
 
+/** Rounds to the precision that a package label prints. */
+export function roundNutrient(nutrient: Nutrient, value: number): number {
+  if (nutrient === 'energyKcal') return Math.round(value);
+  return Number(value.toFixed(value < 10 ? 2 : 1));
+}
+
 /** Defers `create` to the first call: constructing an Intl formatter takes milliseconds. */
 function createLazyValue<Value>(create: () => Value): () => Value {
   let value: Value | undefined;
@@ -41,9 +47,7 @@ function createFormatters(formatTag: string): Formatters {
   return {
     formatNumber,
     formatNutrient: (nutrient, value) =>
-      nutrient === 'energyKcal'
-        ? `${formatNumber(Math.round(value))} kcal`
-        : `${formatNumber(value)} g`,
+      `${formatNumber(roundNutrient(nutrient, value))} ${nutrient === 'energyKcal' ? 'kcal' : 'g'}`,
     formatPercent: createNumberFormatter({ style: 'percent' }),
     formatPrice: (price, currency) =>
       price.toLocaleString(formatTag, { style: 'currency', currency }),

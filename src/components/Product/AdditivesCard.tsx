@@ -22,6 +22,9 @@ export default function AdditivesCard({
   analysis: { additives, scoreParts },
 }: Props): ReactNode {
   const { t } = useTranslation();
+  // The score card already says that the additives are unknown.
+  if (scoreParts.additives === null && additives.length === 0) return null;
+
   const sortedAdditives = RISK_ORDER.flatMap(risk =>
     additives.filter(additive => additive.risk === risk),
   );
@@ -32,13 +35,7 @@ export default function AdditivesCard({
         <AdditiveRow key={additive.code} additive={additive} />
       ))}
       {additives.length === 0 && (
-        <AppText isSecondary>
-          {t(
-            scoreParts.additives === null
-              ? 'additives.unknown'
-              : 'additives.none',
-          )}
-        </AppText>
+        <AppText isSecondary>{t('additives.none')}</AppText>
       )}
     </Card>
   );

@@ -37,6 +37,15 @@ export default function ProductDetails({
   const isVerdictPainted = useDeferredValue(true, false);
   const { kind } = evaluation;
   const isFood = kind === 'food';
+  const isListRead = evaluation.listStatus === 'recognised';
+  const labelButton = (
+    <Button
+      variant="secondary"
+      icon="camera-outline"
+      label={t('product.analyseLabel')}
+      onPress={() => openLabelCapture({ code: product.barcode, kind })}
+    />
+  );
 
   return (
     <>
@@ -54,6 +63,7 @@ export default function ProductDetails({
       />
       {isVerdictPainted && (
         <>
+          {!isListRead && labelButton}
           <ProductActions product={product} kind={kind} />
           {isFood ? (
             <AdditivesCard analysis={evaluation} />
@@ -63,12 +73,7 @@ export default function ProductDetails({
           <IngredientsCard evaluation={evaluation} />
           {isFood && <NutritionCard product={product} />}
           {isFood && <Alternatives product={product} />}
-          <Button
-            variant="secondary"
-            icon="camera-outline"
-            label={t('product.analyseLabel')}
-            onPress={() => openLabelCapture({ code: product.barcode, kind })}
-          />
+          {isListRead && labelButton}
           <ProductCredit product={product} />
         </>
       )}

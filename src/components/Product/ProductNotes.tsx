@@ -14,14 +14,20 @@ interface Props {
   isExpired: boolean;
 }
 
-function describeNote(t: TFunction, note: EvaluationNote): string {
+function describeNote(
+  t: TFunction,
+  note: EvaluationNote,
+  isListRead: boolean,
+): string {
   switch (note.type) {
     case 'diet_uncertain':
       return t(`notes.dietUncertain.${note.diet}`, {
         evidence: describeEvidence(t, note.evidence),
       });
     case 'diet_unknown':
-      return t('notes.dietUnknown', { diet: t(`diet.${note.diet}`) });
+      return t(isListRead ? 'notes.dietUnconfirmed' : 'notes.dietUnknown', {
+        diet: t(`diet.${note.diet}`),
+      });
     case 'terms_unchecked':
       return t('notes.termsUnchecked');
     case 'premium_alerts_paused':
@@ -54,7 +60,15 @@ export default function ProductNotes({
         />
       )}
       {evaluation.notes.map((note, index) => (
-        <Banner key={index} tone="caution" message={describeNote(t, note)} />
+        <Banner
+          key={index}
+          tone="caution"
+          message={describeNote(
+            t,
+            note,
+            evaluation.listStatus === 'recognised',
+          )}
+        />
       ))}
       {undetectedNames.length > 0 && (
         <Banner
