@@ -28,6 +28,7 @@ const VALUES: Partial<Record<TermCategory, readonly string[]>> = {
     'disclaimer',
     'negationBefore',
     'negationAfter',
+    'suitability',
   ],
 };
 

@@ -8,6 +8,9 @@ const IRREGULAR_CODES = new Map([
   // Modified starch and caramel colour of an unstated type.
   ['e14xx', 'E14xx'],
   ['e15x', 'E150'],
+  // Alternative numbers of propylene glycol and nitrogen.
+  ['e490', 'E1520'],
+  ['e931', 'E941'],
   // The letter after E161h, not a Roman numeral.
   ['e161i', 'E161i'],
 ]);
@@ -20,6 +23,11 @@ export function parseAdditiveTag(tag: string): string | null {
   const id = tag.toLowerCase().replace(LANGUAGE_PREFIX, '');
   const match = E_NUMBER.exec(id);
   return IRREGULAR_CODES.get(id) ?? (match ? `E${match[1]}` : null);
+}
+
+/** Most codes are already keys of the catalogue, which saves parsing them. */
+function normalizeCode(code: string): string | null {
+  return additiveData.additives[code]?.function ? code : parseAdditiveTag(code);
 }
 
 function getAssessment(
@@ -36,7 +44,7 @@ function getAssessment(
 
 /** Resolves a subtype to its parent. A code missing from the bundled data is `not_assessed`. */
 export function getAdditive(code: string): Additive {
-  const parentCode = parseAdditiveTag(code);
+  const parentCode = normalizeCode(code);
   const record = parentCode && additiveData.additives[parentCode];
   if (!record) {
     return {
@@ -67,7 +75,7 @@ export function getAdditive(code: string): Additive {
  */
 export function mergeAdditiveCodes(codes: readonly string[]): string[] {
   const distinctCodes = [
-    ...new Set(codes.map(code => parseAdditiveTag(code) ?? code)),
+    ...new Set(codes.map(code => normalizeCode(code) ?? code)),
   ];
   const generalCodes = new Set(
     distinctCodes.map(code => additiveData.additives[code]?.group),

@@ -3,7 +3,7 @@ import type { Nutrient } from '../types/product.type';
 export type NutrientLevel = 'low' | 'medium' | 'high';
 
 /** Inclusive upper bounds, in grams per 100 g. */
-export const NUTRIENT_THRESHOLDS: Partial<
+const NUTRIENT_THRESHOLDS: Partial<
   Record<Nutrient, { low: number; medium: number }>
 > = {
   sugars: { low: 5, medium: 22.5 },

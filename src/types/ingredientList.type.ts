@@ -46,7 +46,7 @@ export interface Word {
   /** The `classMask` of `entry`, or 0. */
   classMask: number;
   /** Whether `entry` comes from a repair of damaged text. */
-  isGuessed: boolean;
+  isRepaired: boolean;
   boundary: Boundary;
   /** The number of brackets that enclose the word. */
   depth: number;

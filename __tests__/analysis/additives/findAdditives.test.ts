@@ -130,4 +130,35 @@ describe('additives in the text', () => {
       { code: 'E799', risk: 'not_assessed' },
     ]);
   });
+
+  it.each([
+    [
+      "Farine, esters lactiques des mono - et diglycérides d'acides gras.",
+      ['E472b'],
+    ],
+    [
+      'Flour, diacetyl tartaric acid esters of mono- and diglycerides.',
+      ['E472e'],
+    ],
+    ['Zucker, Emulgator: Polyglycerin-Polyricinoleat.', ['E476']],
+    ['Harina, sulfato de aluminio y sodio.', ['E521']],
+    ['Agua, isomaltulosa.', []],
+  ])('finds no second additive inside a longer name: %s', (text, expected) => {
+    expect(findCodes(text)).toEqual(expected);
+  });
+
+  it.each([
+    ['Tomatoes, calcium chloride.', ['E509']],
+    ['Water, minerals (calcium chloride, potassium citrate).', []],
+  ])('lists a mineral salt unless it fortifies: %s', (text, expected) => {
+    expect(findCodes(text)).toEqual(expected);
+  });
+
+  it('counts an additive once when its tag is an alternative or general number', () => {
+    const { additives } = analyzeText('Propylene glycol, sodium carbonates', {
+      additives: ['E490', 'E502'],
+    });
+
+    expect(additives.map(additive => additive.code)).toEqual(['E1520', 'E500']);
+  });
 });

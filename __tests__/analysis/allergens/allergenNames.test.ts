@@ -127,4 +127,37 @@ describe('allergen names', () => {
       'fish',
     ]);
   });
+
+  it.each([
+    ['Leeks, potatoes, Comté, nutmeg.', ['milk']],
+    ['Tomatoes, bocconcini, basil.', ['milk']],
+    ['Courgette, tempura, salt.', ['gluten']],
+    ['Épinards, chèvre, sel.', ['milk']],
+    ['Açúcar, paçoca, sal.', ['peanuts']],
+    ['Olio, colatura, aglio.', ['fish']],
+  ])('reads the name of a cheese or dish: %s', (text, expected) => {
+    expect(readAlerts(text).contains).toEqual(expected);
+  });
+
+  it.each([
+    ['Sugar, cream (vanilla), salt.', ['milk']],
+    ['Pasta (spinach), salt.', ['gluten']],
+    ['Mayonnaise (with olive oil), potatoes.', ['eggs']],
+    ['Flour (with added vitamins and enzymes), water.', ['gluten']],
+  ])(
+    'does not take a qualifier in brackets for a sublist: %s',
+    (text, expected) => {
+      expect(readAlerts(text).contains).toEqual(expected);
+    },
+  );
+
+  it.each([
+    ['Sugar, cocoa, butter.', ['milk']],
+    ['Sugar, salt, water\nRice\nMilk', ['milk']],
+    ['Sugar, hazelnut milk chocolate.', ['milk', 'nuts']],
+    ['Haselnussjoghurt, Zucker.', ['milk', 'nuts']],
+    ['Yogur de coco, azúcar.', ['milk']],
+  ])('keeps dairy that stands beside a plant name: %j', (text, expected) => {
+    expect(readAlerts(text).contains).toEqual(expected);
+  });
 });

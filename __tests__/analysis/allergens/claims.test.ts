@@ -34,6 +34,7 @@ describe('free-from claims', () => {
     ['Reis, Salz. Eifrei, nussfrei, sojafrei.', [], []],
     ['Reis, Salz. Ohne Zusatz von Milch und Ei.', [], []],
     ['Riso, sale. Non contiene glutine né lattosio.', [], []],
+    ['Riso, sale. Non contiene fonti di glutine.', [], []],
     ['Riso, sale. Naturalmente privo di glutine.', [], []],
     ['Arroz, sal. Sem glúten e sem lactose. Não contém leite.', [], []],
     ['Gluten-free flour (rice, potato), egg, salt.', ['eggs'], []],
@@ -69,4 +70,71 @@ describe('free-from claims', () => {
       expect(readAlerts(text)).toEqual({ contains, mayContain });
     },
   );
+
+  it.each([
+    ['Milk, eggs, sugar and gluten free', ['eggs', 'milk']],
+    ['Ingredients: peanuts, milk, gluten and soy free', ['milk', 'peanuts']],
+    ['Cashews, gluten/dairy free', ['nuts']],
+    ['Water, barley malt, alcohol free', ['gluten']],
+    ['Dates, chocolate (almonds, cocoa, gluten and dairy free).', ['nuts']],
+    ['Sugar, cocoa. Contains milk and gluten free.', ['milk']],
+    ['Sugar, cocoa, peanuts\nFree delivery', ['peanuts']],
+  ])('keeps the ingredients before a trailing claim: %j', (text, expected) => {
+    expect(readAlerts(text).contains).toEqual(expected);
+  });
+
+  it.each([
+    ['Galleta. Sin gluten, leche, huevo, azúcar, sal.', ['eggs', 'milk']],
+    [
+      'Sans gluten, lait, oeufs, sucre et sel. Conserver au frais.',
+      ['eggs', 'milk'],
+    ],
+    ['Sugar, cocoa. Free from gluten, with milk.', ['milk']],
+    ['Azúcar, cacao. Sin gluten y con leche.', ['milk']],
+    ['Zucker, Kakao. Ohne Gluten, mit Milch und Mandeln.', ['milk', 'nuts']],
+  ])('keeps the ingredients after a leading claim: %s', (text, expected) => {
+    expect(readAlerts(text).contains).toEqual(expected);
+  });
+
+  it.each([
+    ['Sugar, cocoa. Free from gluten, traces of milk.', ['milk']],
+    ['Azúcar, cacao. Sin gluten, trazas de leche y soja.', ['milk', 'soy']],
+    ['Rice, salt. Free from milk, egg and gluten, may contain soya.', ['soy']],
+  ])('ends a claim at a precaution: %s', (text, expected) => {
+    expect(readAlerts(text)).toEqual({ contains: [], mayContain: expected });
+  });
+
+  it.each([
+    ['Sugar, cocoa. Not free from nuts.', ['nuts']],
+    ['Sugar, cocoa. This product is not gluten-free.', ['gluten']],
+    ['Azúcar, cacao. No es libre de gluten.', ['gluten']],
+    ['Zucker, Kakao. Nicht glutenfrei.', ['gluten']],
+    [
+      'Rice, salt. No longer suitable for people with a milk allergy.',
+      ['milk'],
+    ],
+    ['Arroz, sal. No es apto para alérgicos al huevo.', ['eggs']],
+  ])('reads a negated claim as a precaution: %s', (text, expected) => {
+    expect(readAlerts(text)).toEqual({ contains: [], mayContain: expected });
+  });
+
+  it.each([
+    'Sugar, cocoa. Suitable for people with a milk allergy.',
+    'Arroz, sal. Apto para intolerantes a la lactosa.',
+  ])('raises no alert for a suitability claim: %s', text => {
+    expect(readAlerts(text)).toEqual({ contains: [], mayContain: [] });
+  });
+
+  it.each([
+    'Dates, cocoa. Gluten, dairy and refined sugar free.',
+    'Rice, salt. Contains no sugar, yeast, wheat, corn, soy, milk or egg.',
+  ])('negates a series that includes a nutrient: %s', text => {
+    expect(readAlerts(text)).toEqual({ contains: [], mayContain: [] });
+  });
+
+  it('does not apply a claim about one component to the whole product', () => {
+    expect(
+      readAlerts('Sugar, cream, salt. Dairy free sorbet swirl.').contains,
+    ).toEqual(['milk']);
+  });
 });

@@ -83,4 +83,11 @@ describe('words that only resemble an allergen', () => {
   ])('reads a word in its context and language: %s', (text, expected) => {
     expect(readAlerts(text).contains).toEqual(expected);
   });
+
+  it.each(['Harina (maíz), agua.', 'Flour (rice), water.'])(
+    'reads the source of a flour from its bracket: %s',
+    text => {
+      expect(readAlerts(text)).toEqual({ contains: [], mayContain: [] });
+    },
+  );
 });

@@ -150,6 +150,11 @@ describe('statements around a list', () => {
       ['gluten', 'milk'],
       ['nuts'],
     ],
+    [
+      'Noodles: rice, water, may contain sesame; Sauce: soy beans, fish',
+      ['fish', 'soy'],
+      ['sesame'],
+    ],
     ['Sucre, lait traces de noisettes', ['milk'], ['nuts']],
     ['Corn, trace of lime, wheat flour.', ['gluten'], []],
     ['Rice. Contains milk may be present: sesame', ['milk'], ['sesame']],

@@ -10,14 +10,14 @@ function findQuotes(term: string, ingredientsText: string) {
 
 describe('searchAvoidTerms', () => {
   it.each([
-    ['palma', 'Azúcar, aceite de PALMA', 'PALMA'],
-    ['azucar', 'Azúcares, sal', 'Azúcar'],
+    ['palma', 'Azúcar, aceite de PALMA', 'aceite de PALMA'],
+    ['azucar', 'Azúcares, sal', 'Azúcares'],
     ['palm oil', 'Sugar, palm\noil, salt', 'palm oil'],
     ['oeufs', 'Bœuf, œufs, sel', 'œufs'],
     ['gelatine', 'Süßholz, Gela-\ntine, Salz', 'Gela-tine'],
     ["huile d'olive", 'Huile d’olive, sel', 'Huile d’olive'],
     ['(2%)', 'Salt (2%)', '(2%)'],
-  ])('finds the text %s', (term, text, expected) => {
+  ])('quotes the ingredient that has the text %s', (term, text, expected) => {
     expect(findQuotes(term, text)).toEqual([expected]);
   });
 
@@ -74,4 +74,14 @@ describe('searchAvoidTerms', () => {
       ).toBe(expected);
     },
   );
+
+  it('highlights the whole ingredient', () => {
+    const product = buildProduct({
+      ingredientsText: 'Sal, aceite de palma, agua',
+    });
+
+    expect(
+      searchAvoidTerms(product, ['es']).findEvidence('palma'),
+    ).toMatchObject([{ span: { start: 5, end: 20 } }]);
+  });
 });

@@ -54,4 +54,12 @@ describe('NOVA estimate', () => {
 
     expect(analysis).toMatchObject({ listStatus: 'recognised', nova: null });
   });
+
+  it.each([
+    'whole grain corn meal cane sugar sea salt',
+    'Cheddar, tomatoes.',
+    'Potatoes, mayonnaise.',
+  ])('does not estimate the processed food %s as green', text => {
+    expect(analyzeText(text).nova?.group).toBe(3);
+  });
 });

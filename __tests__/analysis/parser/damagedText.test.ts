@@ -33,6 +33,7 @@ describe('compounds and damaged text', () => {
     ['Açúcar, am�ndoas, sal.', ['nuts']],
     ['Semoule de _blé_dur, eau.', ['gluten']],
     ['Azúcar, ce bada, matequilla.', ['gluten', 'milk']],
+    ['Sugar, mlk powder, eqq white, almods.', ['eggs', 'milk', 'nuts']],
     ['Cocoa\nButter\nSugar', ['milk']],
   ])('repairs broken, joined and misread words: %s', (text, expected) => {
     expect(readAlerts(text).contains).toEqual(expected);

@@ -30,6 +30,8 @@ describe('parseIngredientList', () => {
     'Water',
     'Lentilles vertes',
     'Vollkornhaferflocken',
+    'Peanuts, contains 1% or less of salt.',
+    'Sunflower oil, vitamin E',
     'Sugar, cocoa butter / Sucre, beurre de cacao',
     'Qxz brrt NEW win a trip call 0800 now zz kkf plm wwq ytr. Wheat flour, sugar, palm oil, cocoa powder, salt',
   ])('recognises %s', text => {
@@ -70,5 +72,16 @@ describe('parseIngredientList', () => {
     ['Water, glycerin, citric acid, sodium benzoate', 'food'],
   ])('detects the kind of %s', (text, expected) => {
     expect(parseIngredientList(text).kind).toBe(expected);
+  });
+
+  it.each([
+    'Sugar, chocolate (cocoa mass, emulsifier (',
+    'Azúcar, harina de',
+    'Sugar, salt and',
+    'Sugar, salt. Contains:',
+    'Sugar, salt. May contain',
+    'Sugar, salt [...]',
+  ])('does not recognise the truncated list %s', text => {
+    expect(parseIngredientList(text).status).toBe('unrecognised');
   });
 });

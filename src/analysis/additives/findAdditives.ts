@@ -14,7 +14,10 @@ export interface AdditiveMatch extends WordRange {
 const COLOUR_CODE = /^E1[0-6]\d\D?$/;
 
 /** "Amaranth" and "turmeric" are additives only where the label calls them colours. */
-function fitsClass(code: string, additiveClass: string | undefined): boolean {
+function matchesClass(
+  code: string,
+  additiveClass: string | undefined,
+): boolean {
   return COLOUR_CODE.test(code)
     ? additiveClass === 'colour'
     : additiveClass !== undefined;
@@ -32,7 +35,7 @@ export function findAdditives(list: ParsedList): AdditiveMatch[] {
     const additiveClass = classByWord.get(first);
     // Ascorbic acid and calcium phosphate are also added as a vitamin and a mineral.
     if (additiveClass === 'nutrient' && isNutrientSource(code)) return;
-    if (category === 'additive' || fitsClass(code, additiveClass)) {
+    if (category === 'additive' || matchesClass(code, additiveClass)) {
       additives.push({ code, first, last, additiveClass });
     }
   });

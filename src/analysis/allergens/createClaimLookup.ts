@@ -25,7 +25,10 @@ function findClaimSubject(
   index: number,
 ): WordRange | null {
   const range = findIngredientRange(words, index);
-  if (words.slice(range.first, range.last + 1).some(isNameWord)) return range;
+  const hasSubject = words
+    .slice(range.first, range.last + 1)
+    .some(word => !word.entry || isNameWord(word));
+  if (hasSubject) return range;
   return words[range.first]?.boundary === 'open'
     ? findIngredientRange(words, range.first - 1)
     : null;

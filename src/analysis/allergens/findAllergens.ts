@@ -27,19 +27,26 @@ export interface AllergenMatch extends WordRange {
 }
 
 const ALLERGEN_CATEGORIES = ['allergen', 'typicalAllergen', 'possibleAllergen'];
-const MAX_LOOKAHEAD = 8;
+const MAX_NAME_LENGTH = 8;
+const MAX_LOOKAHEAD = 20;
 
-/** Whether the label spells out the recipe: "noodles 40% (rice, water)". */
+/** Whether the label spells out the recipe: "noodles (rice, water)", but not "pasta (spinach)". */
 function hasSublist(words: readonly Word[], { last }: WordRange): boolean {
   const following = words.slice(last + 1, last + 1 + MAX_LOOKAHEAD);
   const startIndex = following.findIndex(startsIngredient);
   const start = following[startIndex];
   if (start?.boundary !== 'open' && start?.boundary !== 'colon') return false;
+  // "Flour (with iron and enzymes)" names additions.
+  if (startIndex >= MAX_NAME_LENGTH || hasClass(start, 'link')) return false;
+
+  let hasFood = false;
+  let hasSeveralItems = false;
   for (const word of following.slice(startIndex)) {
-    if (word.depth < start.depth || hasClass(word, 'prose')) return false;
-    if (isFoodWord(word) && !hasClass(word, 'nutrient')) return true;
+    if (word.depth < start.depth || hasClass(word, 'prose')) break;
+    hasFood ||= isFoodWord(word) && !hasClass(word, 'nutrient');
+    hasSeveralItems ||= word.boundary === 'separator' || hasClass(word, 'and');
   }
-  return false;
+  return hasFood && hasSeveralItems;
 }
 
 /** The allergens that `list` names and does not deny. */

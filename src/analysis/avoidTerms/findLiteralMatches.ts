@@ -1,12 +1,11 @@
 import type { ParsedList } from '../../types/ingredientList.type';
-import type { TextMatch } from '../../types/text.type';
+import type { TextSpan } from '../../types/text.type';
 import { expandLigatures, hasLigatures } from '../parser/foldCharacters';
 
 /** A text prepared for substring search. */
 export interface SearchText {
-  original: string;
   folded: string;
-  /** The index in `original` of each index in `folded`; `null` when they are equal. */
+  /** The index in the list's text of each index in `folded`; `null` when they are equal. */
   originalIndexes: number[] | null;
 }
 
@@ -18,13 +17,12 @@ function normalizeSequence(sequence: string): string {
   return expandLigatures(sequence).replace(/\n+/g, ' ').replace(/’/g, "'");
 }
 
-export function createSearchText({ text, foldedText }: ParsedList): SearchText {
+export function createSearchText({ foldedText }: ParsedList): SearchText {
   const isPlain =
     !foldedText.includes('\n') &&
     !foldedText.includes('’') &&
     !hasLigatures(foldedText);
-  if (isPlain)
-    return { original: text, folded: foldedText, originalIndexes: null };
+  if (isPlain) return { folded: foldedText, originalIndexes: null };
 
   const sequences = foldedText.split(RESIZED_SEQUENCE);
   const normalized = sequences.map(normalizeSequence);
@@ -38,21 +36,21 @@ export function createSearchText({ text, foldedText }: ParsedList): SearchText {
     }
     start += sequence.length;
   });
-  return { original: text, folded, originalIndexes };
+  return { folded, originalIndexes };
 }
 
 /** Each occurrence of `foldedTerm`, which is the `folded` field of a `SearchText`. */
 export function findLiteralMatches(
-  { original, folded, originalIndexes }: SearchText,
+  { folded, originalIndexes }: SearchText,
   foldedTerm: string,
-): TextMatch[] {
-  const matches: TextMatch[] = [];
+): TextSpan[] {
+  const matches: TextSpan[] = [];
   let first = foldedTerm === '' ? -1 : folded.indexOf(foldedTerm);
   while (first !== -1) {
     const last = first + foldedTerm.length - 1;
     const start = originalIndexes?.[first] ?? first;
     const end = (originalIndexes?.[last] ?? last) + 1;
-    matches.push({ start, end, text: original.slice(start, end) });
+    matches.push({ start, end });
     first = folded.indexOf(foldedTerm, last + 1);
   }
   return matches;

@@ -2,7 +2,10 @@ import type { Evidence } from '../../types/evaluation.type';
 import type { Language } from '../../types/locale.type';
 import type { Product } from '../../types/product.type';
 import { appendEvidence, createEvidence, TAG_EVIDENCE } from '../evidence';
-import { quoteIngredient } from '../parser/quoteIngredient';
+import {
+  quoteEnclosingIngredients,
+  quoteIngredient,
+} from '../parser/quoteIngredient';
 import { readProduct } from '../readProduct';
 import { readText, type TextReading } from '../readText';
 import { detectLanguageMask, getLanguageBit } from '../terms/languages';
@@ -29,10 +32,11 @@ function findListEvidence(
   term: AvoidTerm,
 ): Evidence[] {
   const evidence: Evidence[] = [];
+  const literalSpans = findLiteralMatches(searchText, term.foldedText);
   additives
     .filter(match => namesAdditive(term, match.code))
     .map(match => quoteIngredient(list, match))
-    .concat(findLiteralMatches(searchText, term.foldedText))
+    .concat(quoteEnclosingIngredients(list, literalSpans))
     .sort((left, right) => left.start - right.start)
     .forEach(match => appendEvidence(evidence, createEvidence(source, match)));
   return evidence;

@@ -44,20 +44,29 @@ function hasOnlyCulinaryIngredients(
   const ingredientMarkers = markers.filter(
     match => match.category === 'novaMarker',
   );
-  const markerWords = new Set(
-    ingredientMarkers.map(match => words[match.first]),
+  const markersByWord = new Map(
+    ingredientMarkers.map(match => [words[match.first], match.value]),
   );
+
+  function isCulinaryIngredient(group: Word[]): boolean {
+    const groupMarkers = new Set(
+      group.flatMap(word => markersByWord.get(word) ?? []),
+    );
+    // Several markers are a list without separators: "corn meal cane sugar sea salt".
+    return (
+      groupMarkers.size === 1 ||
+      group.every(word => markersByWord.has(word) || !canNameFood(word))
+    );
+  }
+
   return (
     ingredientMarkers.length > 0 &&
     ingredientMarkers.every(match => isCulinaryMarker(match.value)) &&
-    groupTopLevelWords(words).every(
-      group =>
-        group.some(word => markerWords.has(word)) || !group.some(canNameFood),
-    )
+    groupTopLevelWords(words).every(isCulinaryIngredient)
   );
 }
 
-function isWellKnown({ words }: ParsedList): boolean {
+function hasSufficientCoverage({ words }: ParsedList): boolean {
   const contentWords = words.filter(isContentWord);
   const unknownCount = contentWords.filter(word => !word.entry).length;
   return unknownCount <= MAX_UNKNOWN_SHARE_FOR_GREEN * contentWords.length;
@@ -77,6 +86,6 @@ export function estimateNovaGroup({
 
   const isCulinary = hasOnlyCulinaryIngredients(list, markers);
   if (groups.includes(3) && !isCulinary) return 3;
-  if (!isWellKnown(list)) return null;
+  if (!hasSufficientCoverage(list)) return null;
   return isCulinary ? 2 : 1;
 }

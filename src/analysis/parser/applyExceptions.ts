@@ -4,11 +4,15 @@ import type { Candidate } from './matchTerms';
 
 const MAX_DECLARATION_LENGTH = 16;
 
-/** An `allergen` exception also cancels the typical and possible forms of its allergen. */
+/**
+ * An `allergen` exception also cancels the typical and possible forms of its
+ * allergen, unless they continue past it: "hazelnut milk chocolate" has milk.
+ */
 function cancelsMatch(exception: Candidate, match: Candidate): boolean {
+  if (exception.value !== match.value) return false;
   return (
-    exception.value === match.value &&
-    (exception.category === match.category || exception.category === 'allergen')
+    exception.category === match.category ||
+    (exception.category === 'allergen' && match.last <= exception.last)
   );
 }
 
@@ -33,7 +37,8 @@ function joinsDeclaredAllergens(
 export function applyExceptions(
   candidates: readonly Candidate[],
   words: readonly Word[],
-): Candidate[] {
+): readonly Candidate[] {
+  if (!candidates.some(({ meaning }) => meaning.isException)) return candidates;
   const exceptionsByWord = new Map<number, Candidate[]>();
   let cueEnd: number | null = null;
   candidates.forEach(candidate => {

@@ -14,12 +14,19 @@ const BOUNDARY_PATTERNS: readonly { pattern: RegExp; boundary: Boundary }[] = [
 const LINE_END = /\n|-\s/;
 const MAX_INTEGER_DIGITS = 2;
 
-/** Whether `text` separates its ingredients with line ends instead of commas. */
-export function isLineSeparated(text: string): boolean {
-  if (!text.includes(',')) return true;
-  if (!text.includes('\n')) return false;
-  const commaCount = text.split(',').length - 1;
-  return 2 * commaCount < text.split('\n').length - 1;
+/** Whether the lines that include the indexes `start` and `end` of `text` have no comma. */
+export function areLinesWithoutCommas(
+  text: string,
+  start: number,
+  end: number,
+): boolean {
+  const lineEnd = text.indexOf('\n', end);
+  return !text
+    .slice(
+      text.lastIndexOf('\n', start) + 1,
+      lineEnd === -1 ? undefined : lineEnd,
+    )
+    .includes(',');
 }
 
 function isDecimalMark(
@@ -46,6 +53,9 @@ export function classifyBoundary(
   if (gap === ', ' || gap === '), ') return 'separator';
   if (gap === ' (') return 'open';
   if (isDecimalMark(gap, previous.token.word, text)) return 'none';
+
+  // "Mono - and diglycerides" has a suspended hyphen.
+  if (gap === ' - ' && hasClass(previous, 'prefix')) return 'none';
 
   const isAbbreviated =
     gap.startsWith('.') && hasClass(previous, 'abbreviation');

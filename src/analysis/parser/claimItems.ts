@@ -12,8 +12,19 @@ export interface ClaimContext {
   words: readonly Word[];
   /** For each word of a term, the longest term that includes it. */
   termsByWord: ReadonlyMap<number, TermMatch>;
+  /** For each word of a statement's cue, the statement's value. */
+  statementsByWord: ReadonlyMap<number, string>;
 }
 
+export interface LinkedItem {
+  /** The index of the item's far word. */
+  end: number;
+  /** What joins the item to the previous one. */
+  link: 'comma' | 'and' | 'nor';
+}
+
+/** Bounds the words that are read for one cue. */
+export const MAX_SCOPE_LENGTH = 40;
 const MAX_SKIPPED_WORDS = 6;
 
 export function createClaimContext(
@@ -21,14 +32,16 @@ export function createClaimContext(
   matches: readonly TermMatch[],
 ): ClaimContext {
   const termsByWord = new Map<number, TermMatch>();
+  const statementsByWord = new Map<number, string>();
   for (const match of matches) {
-    if (match.category === 'statement' || match.category === 'derivative')
-      continue;
+    if (match.category === 'derivative') continue;
     for (let index = match.first; index <= match.last; index++) {
-      if (!termsByWord.has(index)) termsByWord.set(index, match);
+      if (match.category === 'statement')
+        statementsByWord.set(index, match.value);
+      else if (!termsByWord.has(index)) termsByWord.set(index, match);
     }
   }
-  return { words, termsByWord };
+  return { words, termsByWord, statementsByWord };
 }
 
 /** The boundary between the word at `index` and its neighbour in `direction`. */
@@ -50,7 +63,7 @@ function isSkipped(
   const nextWord = words[index + direction];
   if (
     direction === 1 &&
-    (isLinkWord(word) || (nextWord?.token === word?.token && !word?.isGuessed))
+    (isLinkWord(word) || (nextWord?.token === word?.token && !word?.isRepaired))
   )
     return true;
   return (
@@ -74,11 +87,16 @@ export function findItemEnd(
     end += direction;
   }
   const term = context.termsByWord.get(end);
-  if (!term) return end;
-  return direction === 1 ? term.last : term.first;
+  if (direction === 1) return term?.last ?? end;
+  // Read backwards, the item also includes its modifier: "refined sugar free".
+  const start = term?.first ?? end;
+  const hasModifier =
+    getBoundary(context, start, -1) === 'none' &&
+    isSkipped(context, start - 1, -1);
+  return hasModifier ? start - 1 : start;
 }
 
-function canBeDenied(
+function canBeNegated(
   { words, termsByWord }: ClaimContext,
   index: number,
 ): boolean {
@@ -89,12 +107,22 @@ function canBeDenied(
   );
 }
 
-/** The far end of the next item of a series, and what links it to the item at `index`. */
-export function findNextItem(
+/** True at "with" and "traces" in "no gluten, with milk" and "no gluten, traces of milk". */
+function startsClause(
+  { words, statementsByWord }: ClaimContext,
+  index: number,
+): boolean {
+  return (
+    statementsByWord.has(index) ||
+    (hasClass(words[index], 'link') && !hasClass(words[index], 'of'))
+  );
+}
+
+function findNextItem(
   context: ClaimContext,
   index: number,
   direction: Direction,
-): { end: number; link: 'comma' | 'and' | 'nor' } | null {
+): LinkedItem | null {
   const boundary = getBoundary(context, index, direction);
   const neighbour = context.words[index + direction];
   const isNor = hasClass(neighbour, 'nor');
@@ -105,15 +133,28 @@ export function findNextItem(
     (hasLinkWord && (boundary === 'none' || boundary === 'dash'));
   if (!isLinked) return null;
 
-  const end = findItemEnd(
-    context,
-    hasLinkWord ? index + direction : index,
-    direction,
-  );
-  if (!canBeDenied(context, end)) return null;
+  const linkIndex = hasLinkWord ? index + direction : index;
+  if (!isNor && startsClause(context, linkIndex + direction)) return null;
+  const end = findItemEnd(context, linkIndex, direction);
+  if (!canBeNegated(context, end)) return null;
   if (isNor) return { end, link: 'nor' };
   return {
     end,
     link: hasLinkWord || boundary === 'conjunction' ? 'and' : 'comma',
   };
+}
+
+/** The items that follow, in `direction`, the item whose far word is at `firstEnd`. */
+export function readLinkedItems(
+  context: ClaimContext,
+  firstEnd: number,
+  direction: Direction,
+): LinkedItem[] {
+  const items: LinkedItem[] = [];
+  let item = findNextItem(context, firstEnd, direction);
+  while (item && Math.abs(item.end - firstEnd) <= MAX_SCOPE_LENGTH) {
+    items.push(item);
+    item = findNextItem(context, item.end, direction);
+  }
+  return items;
 }

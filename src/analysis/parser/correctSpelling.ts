@@ -17,11 +17,13 @@ const CONFUSIONS: Record<string, string[]> = {
   l: ['i'],
   i: ['l'],
   q: ['g'],
+  qq: ['gg'],
   rn: ['m'],
   vv: ['w'],
   '\ufffd': ['a', 'e', 'i', 'o', 'u', 'c', 'n', 'oe', 'ss'],
 };
 const MISREADINGS = Object.keys(CONFUSIONS);
+const NARROW_LETTERS = ['i', 'l'];
 
 function undoConfusion(
   lexicon: Lexicon,
@@ -44,6 +46,28 @@ function undoConfusion(
     findEntry(lexicon, variant, languageMask),
   );
   return knownVariant ? findEntry(lexicon, knownVariant, languageMask) : null;
+}
+
+/** Repairs a short allergen name from which OCR dropped an inner letter: "mlk", "trgo". */
+function restoreNarrowLetter(
+  lexicon: Lexicon,
+  text: string,
+  languageMask: number,
+): LexiconEntry | null {
+  for (let index = 1; index < text.length; index++) {
+    for (const letter of NARROW_LETTERS) {
+      const entry = lexicon.entries.get(
+        text.slice(0, index) + letter + text.slice(index),
+      );
+      if (
+        entry &&
+        entry.languageMask & languageMask &&
+        entry.classMask & (CLASS_BITS.correctable | CLASS_BITS.allergen_name)
+      )
+        return entry;
+    }
+  }
+  return null;
 }
 
 /** One inserted, deleted or replaced letter, or two adjacent letters swapped. */
@@ -89,7 +113,9 @@ export function correctSpelling(
   if (text.length < MIN_CONFUSION_LENGTH || text.length > MAX_WORD_LENGTH)
     return null;
   const entry = undoConfusion(lexicon, text, languageMask);
-  if (entry || text.length < MIN_EDIT_LENGTH) return entry;
+  if (entry) return entry;
+  if (text.length < MIN_EDIT_LENGTH)
+    return restoreNarrowLetter(lexicon, text, languageMask);
 
   // An edit rarely changes both the prefix and the suffix.
   const similarEntry =
@@ -104,7 +130,7 @@ export function correctSpelling(
       languageMask,
     );
   if (similarEntry) return similarEntry;
-  const isPlural = text.length > MIN_PLAIN_WORD_LENGTH && /[^s]s$/.test(text);
+  const isPlural = text.length > MIN_EDIT_LENGTH && /[^s]s$/.test(text);
   return isPlural
     ? correctSpelling(lexicon, text.slice(0, -1), languageMask)
     : null;

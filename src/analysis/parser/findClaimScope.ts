@@ -1,24 +1,41 @@
 import type {
   Boundary,
   TermMatch,
+  Word,
   WordRange,
 } from '../../types/ingredientList.type';
-import { hasClass, isNameWord } from '../terms/wordClasses';
+import { hasClass, isFoodWord, isNameWord } from '../terms/wordClasses';
 import {
   findItemEnd,
-  findNextItem,
   getBoundary,
+  MAX_SCOPE_LENGTH,
+  readLinkedItems,
   type ClaimContext,
   type Direction,
+  type LinkedItem,
 } from './claimItems';
 
-/** Bounds the words that are read for one cue. */
-const MAX_SCOPE_LENGTH = 40;
+/** The items that a cue could be about, in reading direction. */
+interface Series {
+  cue: TermMatch;
+  /** The index of the far word of the item next to the cue. */
+  firstEnd: number;
+  linkedItems: LinkedItem[];
+  /** The index of the far word of the last item. */
+  end: number;
+}
+
+type Link = LinkedItem['link'];
+
 /** What can stand between a cue and its subject: "free from: milk", "soja (traces)". */
 const ATTACHING_BOUNDARIES: Record<Direction, Boundary[]> = {
   [1]: ['none', 'colon'],
   [-1]: ['none', 'dash', 'open'],
 };
+/** The links that continue a claim inside a list: "harina sin gluten y huevo" has egg. */
+const INLINE_LINKS: Link[] = ['nor'];
+const CONJUNCTION_LINKS: Link[] = ['nor', 'and'];
+const ALL_LINKS: Link[] = ['nor', 'and', 'comma'];
 
 /** Whether the sentence or bracket names no ingredient from `index` on in `direction`. */
 function isClauseEnd(
@@ -26,7 +43,7 @@ function isClauseEnd(
   index: number,
   direction: Direction,
 ): boolean {
-  const { words } = context;
+  const { words, statementsByWord } = context;
   for (let distance = 0; distance < MAX_SCOPE_LENGTH; distance++) {
     const current = index + distance * direction;
     const next = words[current + direction];
@@ -34,94 +51,77 @@ function isClauseEnd(
       return true;
     if (next.depth < (words[index]?.depth ?? 0)) return true;
     if (next.presence === 'negated') return true;
+    if (direction === 1 && statementsByWord.has(current + 1)) return true;
     if (isNameWord(next)) return false;
   }
   return false;
 }
 
-/** Inside an ingredient only "nor" continues a claim: "harina sin gluten y huevo" has egg. */
-function findInlineSeriesEnd(
-  context: ClaimContext,
-  firstEnd: number,
-  direction: Direction,
-): number {
-  let end = firstEnd;
-  while (Math.abs(end - firstEnd) < MAX_SCOPE_LENGTH) {
-    const item = findNextItem(context, end, direction);
-    if (item?.link !== 'nor') break;
-    end = item.end;
-  }
-  return end;
-}
-
-/**
- * Commas continue a claim only in a series that fills its sentence and is
- * announced by its cue or has a conjunction: "wheat, milk and egg free", but
- * not "milk, gluten free".
- */
-function findStandaloneSeriesEnd(
-  context: ClaimContext,
-  firstEnd: number,
-  direction: Direction,
-  isAnnounced: boolean,
-): number {
-  let endBeforeComma: number | null = null;
-  let end = firstEnd;
-  let isSeries = isAnnounced;
-  while (Math.abs(end - firstEnd) < MAX_SCOPE_LENGTH) {
-    const item = findNextItem(context, end, direction);
-    if (!item) break;
-    if (item.link === 'comma') endBeforeComma ??= end;
-    // Read backwards, the conjunction comes before the commas.
-    else isSeries ||= direction === 1 || endBeforeComma === null;
-    end = item.end;
-  }
-  return isSeries && isClauseEnd(context, end, direction)
-    ? end
-    : (endBeforeComma ?? end);
-}
-
-/** Whether the cue opens the list itself: "Ingredients: no added sugar, milk and eggs". */
-function opensList(
-  { words }: ClaimContext,
-  cue: TermMatch,
-  firstEnd: number,
-  end: number,
-): boolean {
-  const coversText = cue.first === 0 && end === words.length - 1;
+function isOrdinaryIngredient(word: Word | undefined): boolean {
   return (
-    coversText ||
-    words[cue.first]?.boundary === 'colon' ||
-    hasClass(words[firstEnd], 'nutrient')
+    hasClass(word, 'nutrient') || (isFoodWord(word) && !hasClass(word, 'alert'))
   );
 }
 
-function findScopeEnd(
-  context: ClaimContext,
-  cue: TermMatch,
-  direction: Direction,
-): number {
-  const { words } = context;
-  const [nearEdge, farEdge] =
-    direction === 1 ? [cue.last, cue.first] : [cue.first, cue.last];
-  const firstEnd = findItemEnd(context, nearEdge, direction);
-  const inlineEnd = findInlineSeriesEnd(context, firstEnd, direction);
-  if (!isClauseEnd(context, farEdge, direction === 1 ? -1 : 1))
-    return inlineEnd;
+/** Salt, sugar or cocoa past a comma shows that the commas separate ingredients. */
+function resemblesList(
+  { words }: ClaimContext,
+  { linkedItems }: Series,
+): boolean {
+  const commaIndex = linkedItems.findIndex(item => item.link === 'comma');
+  return linkedItems
+    .slice(commaIndex)
+    .some(item => isOrdinaryIngredient(words[item.end]));
+}
 
-  const followsSentence =
-    cue.first > 0 && words[cue.first]?.boundary === 'sentence';
+/** The links that continue a claim such as "free from wheat, milk and egg". */
+function getForwardLinks(context: ClaimContext, series: Series): Link[] {
+  const { words } = context;
+  const { cue, firstEnd, linkedItems, end } = series;
+  const cueBoundary = words[cue.first]?.boundary;
+  // Unlike "no" or "sin", a phrase such as "does not contain" introduces a series.
+  const isPhrase = cue.last > cue.first;
+  // "Ingredients: no added sugar, milk and eggs".
+  const opensList =
+    (!isPhrase && cue.first === 0 && end === words.length - 1) ||
+    cueBoundary === 'colon';
+  if (opensList || !isClauseEnd(context, cue.first, -1)) return INLINE_LINKS;
+
+  const links = linkedItems.map(item => item.link);
   const isAnnounced =
-    followsSentence || words[cue.last + 1]?.boundary === 'colon';
-  const end = findStandaloneSeriesEnd(
-    context,
-    firstEnd,
-    direction,
-    direction === 1 && isAnnounced,
-  );
-  return direction === 1 && opensList(context, cue, firstEnd, end)
-    ? inlineEnd
-    : end;
+    words[cue.last + 1]?.boundary === 'colon' ||
+    (isPhrase && cue.first > 0 && cueBoundary === 'sentence');
+  const isUnambiguous = isAnnounced || links[links.length - 1] === 'nor';
+  // "No added sugar and almonds" has almonds.
+  if (!isUnambiguous && hasClass(words[firstEnd], 'nutrient'))
+    return INLINE_LINKS;
+
+  const isSeries =
+    isUnambiguous || (links.includes('and') && !resemblesList(context, series));
+  return isSeries && isClauseEnd(context, end, 1)
+    ? ALL_LINKS
+    : CONJUNCTION_LINKS;
+}
+
+/** The links that continue "wheat, milk and egg free", but not "milk, gluten free". */
+function getBackwardLinks(context: ClaimContext, series: Series): Link[] {
+  const { words, statementsByWord } = context;
+  const { cue, linkedItems, end } = series;
+  const isDeclared = statementsByWord.get(end - 1) === 'contains';
+  if (isDeclared || !isClauseEnd(context, cue.last, 1)) return INLINE_LINKS;
+
+  // "Almonds, gluten and dairy free" is a list that ends in a claim.
+  const opensList =
+    words[end]?.boundary === 'colon' ||
+    words[end]?.presence === 'precautionary' ||
+    (end === 0 && statementsByWord.get(cue.last + 1) !== 'heading');
+  const isSeries =
+    linkedItems[0]?.link !== 'comma' &&
+    !opensList &&
+    !resemblesList(context, series);
+  return isSeries && isClauseEnd(context, end, -1)
+    ? ALL_LINKS
+    : CONJUNCTION_LINKS;
 }
 
 /** The words that the claim `cue` is about, or `null` when there are none. */
@@ -130,14 +130,22 @@ export function findClaimScope(
   cue: TermMatch,
   direction: Direction,
 ): WordRange | null {
-  const boundary = getBoundary(
-    context,
-    direction === 1 ? cue.last : cue.first,
-    direction,
-  );
+  const cueEdge = direction === 1 ? cue.last : cue.first;
+  const boundary = getBoundary(context, cueEdge, direction);
   if (!ATTACHING_BOUNDARIES[direction].includes(boundary)) return null;
-  const end = findScopeEnd(context, cue, direction);
+
+  const firstEnd = findItemEnd(context, cueEdge, direction);
+  const linkedItems = readLinkedItems(context, firstEnd, direction);
+  const end = linkedItems[linkedItems.length - 1]?.end ?? firstEnd;
+  const getLinks = direction === 1 ? getForwardLinks : getBackwardLinks;
+  const links = getLinks(context, { cue, firstEnd, linkedItems, end });
+
+  let scopeEnd = firstEnd;
+  for (const item of linkedItems) {
+    if (!links.includes(item.link)) break;
+    scopeEnd = item.end;
+  }
   return direction === 1
-    ? { first: cue.last + 1, last: end }
-    : { first: end, last: cue.first - 1 };
+    ? { first: cue.last + 1, last: scopeEnd }
+    : { first: scopeEnd, last: cue.first - 1 };
 }

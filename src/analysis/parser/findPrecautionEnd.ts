@@ -1,5 +1,5 @@
 import type { TermMatch, Word } from '../../types/ingredientList.type';
-import { hasClass, isLinkWord } from '../terms/wordClasses';
+import { hasClass, isLinkWord, isNameWord } from '../terms/wordClasses';
 
 export interface PrecautionContext {
   words: readonly Word[];
@@ -39,6 +39,20 @@ function isAllergenSentence(
   }
 }
 
+/** Whether the word at `index` names the next part of the product: "; Sauce: soy beans". */
+function isSubheading(
+  { words, allergenIndexes }: PrecautionContext,
+  index: number,
+): boolean {
+  const word = words[index];
+  return (
+    word?.boundary === 'separator' &&
+    words[index + 1]?.boundary === 'colon' &&
+    isNameWord(word) &&
+    !allergenIndexes.has(index)
+  );
+}
+
 /** A precaution runs to the end of its sentence or bracket, or to the next statement. */
 export function findPrecautionEnd(
   context: PrecautionContext,
@@ -51,7 +65,8 @@ export function findPrecautionEnd(
     const hasEnded =
       !word ||
       word.depth < cueDepth ||
-      (word.depth === cueDepth && stopIndexes.has(index)) ||
+      (word.depth === cueDepth &&
+        (stopIndexes.has(index) || isSubheading(context, index))) ||
       (word.boundary === 'sentence' && !isAllergenSentence(context, index));
     if (hasEnded) return index - 1;
   }

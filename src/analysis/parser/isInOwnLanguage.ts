@@ -32,7 +32,7 @@ export function isInOwnLanguage(
 ): boolean {
   const word = words[first];
   // Only a language that forms compounds has its words inside longer tokens.
-  if (word?.isGuessed && !(languageBit & COMPOUND_LANGUAGE_MASK)) return false;
+  if (word?.isRepaired && !(languageBit & COMPOUND_LANGUAGE_MASK)) return false;
   if (languageBit === getLanguageBit('inci')) return kind === 'cosmetic';
 
   const surroundingWords = getSurroundingWords(words, first);

@@ -34,6 +34,17 @@ function setPresence(
   }
 }
 
+/** "Suitable for" is a claim only where no "not" or "no longer" can precede it. */
+function getStatementType(
+  words: readonly Word[],
+  { value, first }: TermMatch,
+): string {
+  if (value !== 'suitability') return value;
+  return words[first]?.boundary === 'sentence'
+    ? 'negationBefore'
+    : 'precaution';
+}
+
 /** Sets the `presence` of the words that precautions and "free from" claims cover. */
 export function markPresence(
   words: readonly Word[],
@@ -51,12 +62,13 @@ export function markPresence(
       words[cue.first]?.presence === 'negated'
     )
       return;
-    const claim = CLAIMS[cue.value];
+    const type = getStatementType(words, cue);
+    const claim = CLAIMS[type];
     if (claim && cue.first > disclaimerEnd) {
       claimContext ??= createClaimContext(words, matches);
       const scope = findClaimScope(claimContext, cue, claim.direction);
       if (scope) setPresence(words, scope, claim.presence);
-    } else if (cue.value === 'precaution' || cue.value === 'disclaimer') {
+    } else if (type === 'precaution' || type === 'disclaimer') {
       if (cue.last > precautionEnd) {
         precautionContext ??= createPrecautionContext(words, matches);
         precautionEnd = findPrecautionEnd(precautionContext, cue);
@@ -66,7 +78,7 @@ export function markPresence(
           'precautionary',
         );
       }
-      if (cue.value === 'disclaimer') disclaimerEnd = precautionEnd;
+      if (type === 'disclaimer') disclaimerEnd = precautionEnd;
     }
   });
 }

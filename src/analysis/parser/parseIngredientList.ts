@@ -12,6 +12,7 @@ import { getTermIndex } from '../terms/termIndex';
 import { startsIngredient } from './boundaries';
 import { cleanText } from './cleanText';
 import { foldCharacters } from './foldCharacters';
+import { isTruncated } from './isTruncated';
 import { markPresence } from './markPresence';
 import { matchTerms } from './matchTerms';
 import { readWords, repairWords } from './readWords';
@@ -23,7 +24,7 @@ export interface ParseOptions {
   kind?: ProductKind;
   /** ISO 639-1 code. It breaks ties between languages, and an unreadable one makes recognition stricter. */
   languageHint?: string | null;
-  /** A name has brand words that resemble terms ("Choco", "Bar"), so nothing in it is guessed. */
+  /** A name has brand words that resemble terms ("Choco", "Bar"), so its words are not repaired. */
   isName?: boolean;
 }
 
@@ -58,16 +59,13 @@ function markDerivatives(
 }
 
 function getStatus(
-  rawText: string,
+  text: string,
   words: readonly Word[],
   matches: readonly TermMatch[],
   languageHint: ParseOptions['languageHint'],
 ): IngredientListStatus {
-  if (rawText.length > MAX_INGREDIENTS_LENGTH) return 'too_long';
-  const ending = rawText.trimEnd().slice(-3);
-  if (ending === '') return 'missing';
-  // An ellipsis shows that the list was cut short.
-  if (ending === '...' || ending.endsWith('…')) return 'unrecognised';
+  if (text === '') return 'missing';
+  if (isTruncated(text, words, matches)) return 'unrecognised';
   return isRecognisedList(words, matches, languageHint)
     ? 'recognised'
     : 'unrecognised';
@@ -103,7 +101,10 @@ export function parseIngredientList(
     get ingredients() {
       return (ingredients ??= groupIngredients(text, words));
     },
-    status: getStatus(rawText, words, matches, languageHint),
+    status:
+      rawText.length > MAX_INGREDIENTS_LENGTH
+        ? 'too_long'
+        : getStatus(text, words, matches, languageHint),
     kind,
     words,
     matches,

@@ -3,7 +3,7 @@ import type {
   Word,
   WordRange,
 } from '../../types/ingredientList.type';
-import type { TextMatch } from '../../types/text.type';
+import type { TextMatch, TextSpan } from '../../types/text.type';
 import { hasClass, isIngredientWord, isLinkWord } from '../terms/wordClasses';
 
 /** Words quoted on each side of a term. It matters in text without separators. */
@@ -50,5 +50,24 @@ export function quoteIngredient(list: ParsedList, range: WordRange): TextMatch {
   return quoteWords(list, {
     first: findNameEdge(list.words, range.first, -1),
     last: findNameEdge(list.words, range.last, 1),
+  });
+}
+
+/** Extends each of the ordered `spans` to its ingredient: "palma" gives "aceite de palma". */
+export function quoteEnclosingIngredients(
+  list: ParsedList,
+  spans: readonly TextSpan[],
+): TextMatch[] {
+  const { text, words } = list;
+  let first = 0;
+  return spans.map(span => {
+    while ((words[first]?.token.end ?? Infinity) <= span.start) first++;
+    let last = first - 1;
+    while ((words[last + 1]?.token.start ?? Infinity) < span.end) last++;
+    // A span of punctuation overlaps no word.
+    const name = last < first ? span : quoteIngredient(list, { first, last });
+    const start = Math.min(span.start, name.start);
+    const end = Math.max(span.end, name.end);
+    return { start, end, text: text.slice(start, end) };
   });
 }

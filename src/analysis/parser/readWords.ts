@@ -7,7 +7,11 @@ import {
   getSurroundingWords,
 } from '../terms/languages';
 import { findEntry, type Lexicon } from '../terms/lexicon';
-import { classifyBoundary, getDepthAfter, isLineSeparated } from './boundaries';
+import {
+  areLinesWithoutCommas,
+  classifyBoundary,
+  getDepthAfter,
+} from './boundaries';
 import { correctSpelling } from './correctSpelling';
 import { joinBrokenWords } from './joinBrokenWords';
 import { findEmbeddedWords, splitCompound } from './splitCompound';
@@ -18,7 +22,7 @@ type Parts = (LexiconEntry | null)[];
 const MIN_REPAIRED_LENGTH = 3;
 
 function lookUpTokens(lexicon: Lexicon, text: string): Word[] {
-  const splitsLines = isLineSeparated(text);
+  const hasCommas = text.includes(',');
   let previous: Word | undefined;
   let previousEnd = 0;
   let depth = 0;
@@ -27,6 +31,10 @@ function lookUpTokens(lexicon: Lexicon, text: string): Word[] {
     const entry = findEntry(lexicon, token.word, ANY_LANGUAGE_MASK);
     let boundary: Boundary = 'none';
     if (gap !== ' ') {
+      const splitsLines =
+        !hasCommas ||
+        (gap.includes('\n') &&
+          areLinesWithoutCommas(text, previousEnd - 1, token.start));
       boundary = previous
         ? classifyBoundary(gap, previous, token.word, splitsLines)
         : 'sentence';
@@ -37,7 +45,7 @@ function lookUpTokens(lexicon: Lexicon, text: string): Word[] {
       token,
       entry,
       classMask: entry ? entry.classMask : 0,
-      isGuessed: false,
+      isRepaired: false,
       boundary,
       depth,
       presence: 'listed',
@@ -50,13 +58,13 @@ function lookUpTokens(lexicon: Lexicon, text: string): Word[] {
 function createPartWords(
   { token, boundary, depth, presence, derivative }: Word,
   parts: Parts,
-  isGuessed: boolean,
+  isRepaired: boolean,
 ): Word[] {
   return parts.map((entry, index) => ({
     token,
     entry,
     classMask: entry ? entry.classMask : 0,
-    isGuessed,
+    isRepaired,
     boundary: index === 0 ? boundary : 'none',
     depth,
     presence,
@@ -67,17 +75,20 @@ function createPartWords(
 /** Replaces each unknown word with the parts that `findParts` returns for it. */
 function resolveUnknownWords(
   words: Word[],
-  isGuessed: boolean,
+  isRepaired: boolean,
   findParts: (text: string, index: number) => Parts | null,
 ): Word[] {
   if (words.every(word => word.entry)) return words;
-  return words.flatMap((word, index) => {
+  const resolvedWords: Word[] = [];
+  words.forEach((word, index) => {
     const parts =
       !word.entry &&
       word.token.word.length >= MIN_REPAIRED_LENGTH &&
       findParts(word.token.word, index);
-    return parts ? createPartWords(word, parts, isGuessed) : word;
+    if (parts) resolvedWords.push(...createPartWords(word, parts, isRepaired));
+    else resolvedWords.push(word);
   });
+  return resolvedWords;
 }
 
 function repairWord(

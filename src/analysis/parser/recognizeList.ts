@@ -11,16 +11,16 @@ import {
 interface WordCounts {
   knownCount: number;
   foreignCount: number;
-  bestStretchScore: number;
+  maxSegmentScore: number;
 }
 
 /**
- * A text is a list when `knownShare` of its words are known, or when a stretch
- * of it has `stretchScore` more known words than unknown ones.
+ * A text is a list when `knownShare` of its words are known, or when a segment
+ * of it has `segmentScore` more known words than unknown ones.
  */
-const THRESHOLDS = { knownShare: 0.6, stretchScore: 8 };
+const THRESHOLDS = { knownShare: 0.6, segmentScore: 8 };
 /** For a text with signs of an unreadable language, where cognates pass as known. */
-const STRICT_THRESHOLDS = { knownShare: 0.8, stretchScore: 16 };
+const STRICT_THRESHOLDS = { knownShare: 0.8, segmentScore: 16 };
 const FOREIGN_WORD_PENALTY = 8;
 /** OCR noise contains a few short words of partial languages by chance. */
 const MAX_FOREIGN_SHARE = 0.03;
@@ -31,7 +31,7 @@ const MIN_INCI_WORD_COUNT = 2;
 export function isInciList(words: readonly Word[]): boolean {
   const inciCount = new Set(
     words
-      .filter(word => !word.isGuessed && hasClass(word, 'inci'))
+      .filter(word => !word.isRepaired && hasClass(word, 'inci'))
       .map(word => word.entry),
   ).size;
   return (
@@ -77,7 +77,7 @@ function isForeignWord(word: Word): boolean {
 }
 
 function countWords(contentWords: readonly Word[]): WordCounts {
-  const counts = { knownCount: 0, foreignCount: 0, bestStretchScore: 0 };
+  const counts = { knownCount: 0, foreignCount: 0, maxSegmentScore: 0 };
   let score = 0;
   contentWords.forEach(word => {
     if (isForeignWord(word)) {
@@ -86,7 +86,7 @@ function countWords(contentWords: readonly Word[]): WordCounts {
     } else if (isIngredientWord(word)) {
       counts.knownCount++;
       score++;
-      if (score > counts.bestStretchScore) counts.bestStretchScore = score;
+      if (score > counts.maxSegmentScore) counts.maxSegmentScore = score;
     } else if (score > 0) {
       score--;
     }
@@ -101,17 +101,17 @@ export function isRecognisedList(
   languageHint?: string | null,
 ): boolean {
   const contentWords = words.filter(isContentWord);
-  const { knownCount, foreignCount, bestStretchScore } =
+  const { knownCount, foreignCount, maxSegmentScore } =
     countWords(contentWords);
   const hasForeignWords =
     foreignCount > MAX_FOREIGN_SHARE * contentWords.length;
   const isHintedUnreadable =
     Boolean(languageHint) &&
     !(getLanguageBit(languageHint) & READABLE_LANGUAGE_MASK);
-  const { knownShare, stretchScore } =
+  const { knownShare, segmentScore } =
     hasForeignWords || isHintedUnreadable ? STRICT_THRESHOLDS : THRESHOLDS;
   const isReadable =
-    bestStretchScore >= stretchScore ||
+    maxSegmentScore >= segmentScore ||
     (!hasForeignWords && knownCount >= knownShare * contentWords.length);
   return isReadable && namesIngredient(words, matches);
 }

@@ -33,20 +33,18 @@ export function getLanguageBit(code: string | null | undefined): number {
 
 /** The mask of the languages that list the most of `words`; several on a tie. */
 export function detectLanguageMask(words: readonly Word[]): number {
-  const counts = new Uint16Array(LANGUAGE_TERMS.length);
+  const masks = words.map(({ entry }) => entry?.languageMask ?? 0);
+  const presentMask = masks.reduce((union, mask) => union | mask, 0);
   let bestMask = ANY_LANGUAGE_MASK;
   let bestCount = 0;
-  words.forEach(({ entry }) => {
-    const languageMask = entry?.languageMask ?? 0;
-    for (let index = 0, bit = 1; bit <= languageMask; index++, bit <<= 1) {
-      if (!(languageMask & bit)) continue;
-      const count = (counts[index] ?? 0) + 1;
-      counts[index] = count;
-      if (count < bestCount) continue;
-      bestMask = count === bestCount ? bestMask | bit : bit;
-      bestCount = count;
-    }
-  });
+  for (let bit = 1; bit <= presentMask; bit <<= 1) {
+    if (!(presentMask & bit)) continue;
+    let count = 0;
+    for (const mask of masks) if (mask & bit) count++;
+    if (count < bestCount) continue;
+    bestMask = count === bestCount ? bestMask | bit : bit;
+    bestCount = count;
+  }
   return bestMask;
 }
 

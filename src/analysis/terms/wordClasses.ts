@@ -21,6 +21,7 @@ const CLASS_NAMES = [
   'oat',
   'of',
   'plant',
+  'prefix',
   'prose',
   'short_part',
   'term',
