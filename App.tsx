@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -15,6 +14,7 @@ import { createQueryClient } from './src/config/queryClient';
 import { PaletteProvider } from './src/context/PaletteContext';
 import { PaywallProvider } from './src/context/PaywallContext';
 import { ServicesProvider } from './src/context/ServicesContext';
+import { SheetProvider } from './src/context/SheetContext';
 import { showToast } from './src/helpers/toast.helper';
 import RootNavigator from './src/navigation/RootNavigator';
 import Recovery from './src/screens/Recovery';
@@ -52,9 +52,9 @@ export default function App({ dependencies }: Props): ReactNode {
               >
                 <QueryClientProvider client={queryClient}>
                   <PaywallProvider>
-                    <BottomSheetModalProvider>
+                    <SheetProvider>
                       <RootNavigator />
-                    </BottomSheetModalProvider>
+                    </SheetProvider>
                   </PaywallProvider>
                 </QueryClientProvider>
               </ServicesProvider>

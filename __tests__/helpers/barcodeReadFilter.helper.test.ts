@@ -39,6 +39,10 @@ it('accepts a code in 100 frames once', () => {
   expect(readFrames(100, SPREAD)).toEqual([SPREAD]);
 });
 
+it('accepts only the first of two codes that come into view together', () => {
+  expect(readFrames(4, SPREAD, COLA)).toEqual([SPREAD]);
+});
+
 it('accepts each of two alternating codes once', () => {
   expect(readFrames(100, SPREAD, COLA)).toEqual([SPREAD, COLA]);
 });
@@ -53,7 +57,7 @@ describe('after a pause', () => {
   beforeEach(() => {
     readFrames(2, SPREAD);
     advanceClock(60_000);
-    filter.resume();
+    filter.resumeTracking();
   });
 
   it('ignores the code that is still in view', () => {
@@ -71,7 +75,7 @@ describe('after a pause', () => {
 
   it('does not block a code that left the view before a second pause', () => {
     advanceClock(60_000);
-    filter.resume();
+    filter.resumeTracking();
     expect(readFrames(2, SPREAD)).toEqual([SPREAD]);
   });
 });

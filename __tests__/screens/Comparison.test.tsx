@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildHistoryEntry } from '../../dev/storageSeed';
 import { SAMPLE_BARCODES } from '../../dev/samples/sampleBarcodes';
+import { buildHistoryEntry } from '../../dev/storageSeed';
 import { pressButton, pressControl } from '../support/screenActions';
 import { setUpApp } from '../support/setUpApp';
 
@@ -41,6 +41,13 @@ test('an unchecked product does not win against a conflict', async () => {
   expect(
     await screen.findByLabelText('Alerts, Ferrero Rocher: Not checked'),
   ).toBeOnTheScreen();
+});
+
+test("the second food's conflict gives a pulse", async () => {
+  const app = await startComparingNutella({ allergens: ['celery'] });
+  await app.scanBarcode(SAMPLE_BARCODES.ketchup);
+  await screen.findByLabelText(/^Alerts, .*: Celery$/);
+  expect(app.haptics.pulseCount).toBe(1);
 });
 
 test('a cosmetic is not compared', async () => {

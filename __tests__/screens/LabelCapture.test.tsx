@@ -41,6 +41,22 @@ test.each(['Take photo', 'Choose photo'])(
   },
 );
 
+test('a second photo can be undone', async () => {
+  const { readLabel } = await openCapture();
+  await sendPhoto();
+  await pressButton('Analyse label photo');
+  readLabel.mockResolvedValue({
+    status: 200,
+    data: { ingredientsText: 'Rice, water, salt' },
+  });
+  await sendPhoto();
+  await screen.findByText('Rice, water, salt');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Sugar, whey powder, salt')).toBeOnTheScreen();
+});
+
 test('a label result enters History', async () => {
   await openCapture();
   await sendPhoto();

@@ -19,6 +19,16 @@ test('after three slides, the only way forward is to acknowledge the disclaimer'
   ]);
 });
 
+test('a double tap on Next does not acknowledge the disclaimer', async () => {
+  await renderApp({ isFirstLaunch: true });
+  await pressButtons('Next', 'Next');
+  jest.useFakeTimers();
+  await pressButton('Next');
+  jest.useRealTimers();
+
+  expect(screen.getByRole('button', { name: 'I understand' })).toBeDisabled();
+});
+
 test('the camera step requests the permission', async () => {
   const { camera } = await renderApp({
     isFirstLaunch: true,

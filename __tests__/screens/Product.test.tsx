@@ -111,6 +111,17 @@ test('an alternative opens at the daily limit', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a screen reader gets the alternatives as rows', async () => {
+  const app = await renderApp();
+  await act(() => app.isScreenReaderOn.setValue(true));
+  await app.scanBarcode(SAMPLE_BARCODES.nutella);
+  expect(
+    await screen.findByRole('button', {
+      name: /^Ouf![^,]*, [^,]+, \d+\/100$/,
+    }),
+  ).toBeOnTheScreen();
+});
+
 test('alternatives are hidden offline', async () => {
   const app = await renderApp();
   await app.scanBarcode(SAMPLE_BARCODES.nutella);

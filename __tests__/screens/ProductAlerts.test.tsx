@@ -32,9 +32,9 @@ test('a screen reader announces the conflicts', async () => {
   const app = await renderApp({ allergens: ['soy'] });
   await app.scanBarcode(SAMPLE_BARCODES.nutella);
   await screen.findByText('Nutrition');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Warning: Soy',
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith('Warning: Soy', { priority: 'high' });
 });
 
 test('an undetected allergen gives a note and no pulse', async () => {

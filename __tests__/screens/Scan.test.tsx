@@ -36,6 +36,20 @@ test('the camera stops on another tab', async () => {
   expect(camera.isScanning).toBe(false);
 });
 
+test('the camera stops under a sheet', async () => {
+  const app = await renderApp({ todayScanCount: 5 });
+  await app.scanBarcode(SAMPLE_BARCODES.nutella);
+  await screen.findByRole('button', { name: 'Close' });
+  expect(app.camera.isScanning).toBe(false);
+});
+
+test('a sheet hides the screen below it from screen readers', async () => {
+  const app = await renderApp({ todayScanCount: 5 });
+  await app.scanBarcode(SAMPLE_BARCODES.nutella);
+  await screen.findByRole('button', { name: 'Close' });
+  expect(screen.queryByText('Point at a barcode')).toBeNull();
+});
+
 test('the switch turns the torch on', async () => {
   const { camera } = await renderApp();
   await pressControl('switch', 'Torch');

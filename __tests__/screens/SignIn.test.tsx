@@ -41,6 +41,19 @@ test('a wrong code shows its error', async () => {
   ).toBeOnTheScreen();
 });
 
+test('time in the background counts towards the resend delay', async () => {
+  await openProfile();
+  await signIn('');
+
+  const laterTime = Date.now() + 30_000;
+  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(laterTime);
+
+  expect(
+    await screen.findByRole('button', { name: 'Resend code' }),
+  ).toBeEnabled();
+  dateNow.mockRestore();
+});
+
 test('a malformed address is refused before any request', async () => {
   const { server } = await openProfile();
   await pressButton('Sign in');

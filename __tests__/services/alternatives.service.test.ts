@@ -48,7 +48,7 @@ it('returns candidates as complete as a lookup', async () => {
   const candidates = await service.fetchCandidates(PEANUT_BUTTER);
   expect(await createProductService(client).lookupProduct({ code })).toEqual({
     status: 'found',
-    isExpired: false,
+    hasRefreshFailed: false,
     product: candidates.find(({ barcode }) => barcode === code),
   });
 });

@@ -17,7 +17,7 @@ const NUTELLA = { code: SAMPLE_BARCODES.nutella };
 const UNKNOWN = { code: UNKNOWN_BARCODE };
 const FOUND_NUTELLA = {
   status: 'found',
-  isExpired: false,
+  hasRefreshFailed: false,
   product: { name: 'Nutella' },
 };
 
@@ -201,7 +201,7 @@ describe('cache', () => {
     advanceClock(CACHE_TTL_MS);
     client.isOnline.setValue(false);
     expect(await service.lookupProduct(NUTELLA)).toMatchObject({
-      isExpired: true,
+      hasRefreshFailed: true,
       product: { fetchedAt: '2027-01-05T10:00:00.000Z' },
     });
   });

@@ -140,6 +140,19 @@ describe('a failed lookup of a product with a label result', () => {
     return services;
   }
 
+  test('is marked as not refreshed', async () => {
+    const { scans } = await createServicesWithLabelResult();
+    expect(await scans.scanProduct(buildScan(1))).toMatchObject({
+      hasRefreshFailed: true,
+    });
+  });
+
+  test('is counted although its lookup is aborted', async () => {
+    const { scans, getRemainingCount } = await createServicesWithLabelResult();
+    await scans.scanProduct(buildScan(1), AbortSignal.abort());
+    expect(getRemainingCount()).toBe(4);
+  });
+
   test('keeps the name in the history when it is opened', async () => {
     const { scans, getEntries } = await createServicesWithLabelResult();
     await scans.openProduct(scan.barcode);

@@ -35,7 +35,7 @@ export async function createScanServices(storage = new MemoryStorage()) {
     async ({ code }: Barcode): Promise<LookupResult> => ({
       status: 'found',
       product: buildProduct({ barcode: code, nova: 1 }),
-      isExpired: false,
+      hasRefreshFailed: false,
     }),
   );
   const dependencies = {

@@ -33,6 +33,7 @@ function createFakeDevice(cameraPermission: CameraPermission = 'granted') {
     haptics: new FakeHaptics(),
     tokenStorage: new MemoryTokenStorage(),
     isForeground: createObservable(true),
+    isScreenReaderOn: createObservable(false),
     photos: {
       pickPhoto: jest.fn().mockResolvedValue(PHOTO),
       encodeJpeg: jest

@@ -48,6 +48,7 @@ export default function LookupStatus({
       return (
         <>
           <StatusView
+            isAnnounced
             icon="help"
             tone="neutral"
             title={t('lookup.notFound')}
@@ -69,6 +70,7 @@ export default function LookupStatus({
       return (
         <>
           <StatusView
+            isAnnounced
             icon="cloud-offline"
             tone="caution"
             title={t('lookup.noConnection')}

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import { CARD_GAP, RADIUS } from '../constants/layout';
+import { CARD_GAP, RADIUS, SCREEN_READER_HIT_SLOP } from '../constants/layout';
 import { usePalette } from '../context/PaletteContext';
 
 interface Props extends PropsWithChildren {
@@ -26,6 +26,7 @@ export default function RowCard({
   const palette = usePalette();
   return (
     <Pressable
+      hitSlop={SCREEN_READER_HIT_SLOP}
       accessibilityRole="button"
       accessibilityLabel={label}
       accessibilityActions={

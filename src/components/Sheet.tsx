@@ -17,6 +17,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, RADIUS, SPACING } from '../constants/layout';
 import { usePalette } from '../context/PaletteContext';
+import { useSheetRegistration } from '../context/SheetContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -60,6 +62,8 @@ export default function Sheet({ title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
 
+  useSheetRegistration();
+  useAnnouncement(title);
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -79,7 +83,7 @@ export default function Sheet({ title, onClose, children }: Props): ReactNode {
       // Also called when the closing animation of an unmounted sheet ends, when another may be open.
       onDismiss={() => modal.current && onClose()}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-label={title}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/layout';
 import { usePalette } from '../context/PaletteContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import type { IconName } from './Icon';
 import IconBadge from './IconBadge';
@@ -12,6 +13,8 @@ interface Props extends PropsWithChildren {
   title: string;
   message?: string;
   tone?: Tone;
+  /** Set for the result of a request, which appears while the user waits. */
+  isAnnounced?: boolean;
 }
 
 /** An empty or error state. Its children are the actions that the user can take. */
@@ -20,9 +23,11 @@ export default function StatusView({
   title,
   message,
   tone = 'success',
+  isAnnounced,
   children,
 }: Props): ReactNode {
   const palette = usePalette();
+  useAnnouncement(isAnnounced ? title : null);
   return (
     <View
       style={[

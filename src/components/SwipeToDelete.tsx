@@ -23,6 +23,8 @@ export default function SwipeToDelete({
   function deleteRow(): void {
     // The list reuses this view for another row, and a failed deletion keeps this one.
     swipeable.current?.reset();
+    // `reset` leaves the opening animation of the action's progress running.
+    swipeable.current?.close();
     onDelete();
   }
 

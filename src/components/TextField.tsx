@@ -1,11 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import {
   CARD_GAP,
   MIN_TARGET_SIZE,
@@ -14,6 +8,7 @@ import {
 } from '../constants/layout';
 import { FONT_FAMILY } from '../constants/typography';
 import { usePalette } from '../context/PaletteContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -38,9 +33,7 @@ export default function TextField({
     borderColor: errorMessage ? palette.quality.red : palette.controlOutline,
   };
 
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>

@@ -32,7 +32,12 @@ function Notice({ message, onUndo }: ToastContent): ReactNode {
         {message}
       </AppText>
       {onUndo && (
-        <Touchable label={t('common.undo')} onPress={undoAction}>
+        <Touchable
+          label={t('common.undo')}
+          onPress={undoAction}
+          // The library's pan responder would take over a press that moves by two points.
+          cancelable={false}
+        >
           <AppText variant="label" color={DARK_SURFACE.actionColor}>
             {t('common.undo')}
           </AppText>
@@ -54,7 +59,9 @@ export default function ToastHost(): ReactNode {
     <Toast
       type="notice"
       config={TOAST_CONFIG}
-      position="bottom"
+      // A swipeable toast that is touched as its timer ends never hides.
+      swipeable={false}
+      topOffset={insets.top + SPACING.sm}
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + SPACING.sm}
     />
   );

@@ -9,5 +9,7 @@ export const RADIUS = {
 export const CARD_GAP = 12;
 export const CARD_PADDING = 14;
 export const CARD_SHADOW = '0 3px 6px rgba(0, 0, 0, 0.06)';
+/** TalkBack presses at (0, 0), which Gesture Handler's Pressable treats as outside without a slop. */
+export const SCREEN_READER_HIT_SLOP = 1;
 export const MIN_TARGET_SIZE = 48;
 export const TAB_BAR_HEIGHT = 65;

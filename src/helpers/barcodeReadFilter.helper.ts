@@ -5,12 +5,14 @@ import { parseBarcodeRead } from './barcode.helper';
 const REQUIRED_READ_COUNT = 2;
 /** A code without a read for this long has left the view. Allows for the camera's start-up. */
 export const OUT_OF_VIEW_TIMEOUT_MS = 2500;
+/** Covers the time until the camera stops, in which a neighbouring code would replace the accepted one. */
+const COOLDOWN_MS = 1000;
 
 export interface BarcodeReadFilter {
   /** Returns a code once, on its second read, for as long as it stays in view. */
   acceptRead(read: BarcodeRead): Barcode | null;
   /** Call when the camera becomes active again, so that the pause does not count as absence. */
-  resume(): void;
+  resumeTracking(): void;
 }
 
 interface TrackedCode {
@@ -21,12 +23,13 @@ interface TrackedCode {
 
 export function createBarcodeReadFilter(): BarcodeReadFilter {
   const trackedCodes = new Map<string, TrackedCode>();
+  let cooldownEndsAt = 0;
 
   function acceptRead(read: BarcodeRead): Barcode | null {
     const barcode = parseBarcodeRead(read);
-    if (!barcode) return null;
-
     const now = Date.now();
+    if (!barcode || now < cooldownEndsAt) return null;
+
     trackedCodes.forEach(({ expiresAt }, code) => {
       if (expiresAt <= now) trackedCodes.delete(code);
     });
@@ -36,11 +39,14 @@ export function createBarcodeReadFilter(): BarcodeReadFilter {
       expiresAt: now + OUT_OF_VIEW_TIMEOUT_MS,
       isReadSinceResume: true,
     });
-    return readCount === REQUIRED_READ_COUNT ? barcode : null;
+    if (readCount !== REQUIRED_READ_COUNT) return null;
+    cooldownEndsAt = now + COOLDOWN_MS;
+    return barcode;
   }
 
-  function resume(): void {
+  function resumeTracking(): void {
     const now = Date.now();
+    cooldownEndsAt = 0;
     for (const trackedCode of trackedCodes.values()) {
       if (trackedCode.isReadSinceResume || trackedCode.expiresAt > now) {
         trackedCode.expiresAt = now + OUT_OF_VIEW_TIMEOUT_MS;
@@ -49,5 +55,5 @@ export function createBarcodeReadFilter(): BarcodeReadFilter {
     }
   }
 
-  return { acceptRead, resume };
+  return { acceptRead, resumeTracking };
 }

@@ -3,7 +3,7 @@ import type { ErrorCode, ErrorResponse } from '../api/schema';
 
 export type ServerErrorCode = ErrorCode;
 
-/** Returns `null` when the server gave no answer, or when a proxy answered instead. */
+/** Returns `null` when `error` has no response, or one whose body is not an `ErrorResponse`. */
 export function getServerError(error: unknown): ErrorResponse | null {
   if (!isAxiosError<ErrorResponse | null>(error)) return null;
   const body = error.response?.data;

@@ -11,7 +11,7 @@ export const MAX_AVOID_TERM_LENGTH = 40;
 /** For each member. */
 export const MAX_AVOID_TERMS = 50;
 
-export type ValidationProblem =
+export type ValidationError =
   'too_short' | 'too_long' | 'duplicate' | 'too_many';
 
 interface TextRule {
@@ -49,7 +49,7 @@ function validateText(
   text: string,
   otherTexts: readonly string[],
   { minLength, maxLength, maxCount, getKey }: TextRule,
-): ValidationProblem | null {
+): ValidationError | null {
   const { length } = Array.from(normalizeInput(text));
   if (length < minLength) return 'too_short';
   if (length > maxLength) return 'too_long';
@@ -60,7 +60,7 @@ function validateText(
 export function validateCollectionName(
   name: string,
   otherNames: readonly string[],
-): ValidationProblem | null {
+): ValidationError | null {
   return validateText(name, otherNames, {
     minLength: 1,
     maxLength: MAX_COLLECTION_NAME_LENGTH,
@@ -72,7 +72,7 @@ export function validateCollectionName(
 export function validateMemberName(
   name: string,
   otherNames: readonly string[],
-): ValidationProblem | null {
+): ValidationError | null {
   return validateText(name, otherNames, {
     minLength: 1,
     maxLength: MAX_MEMBER_NAME_LENGTH,
@@ -84,7 +84,7 @@ export function validateMemberName(
 export function validateAvoidTerm(
   term: string,
   otherTerms: readonly string[],
-): ValidationProblem | null {
+): ValidationError | null {
   return validateText(term, otherTerms, {
     minLength: MIN_AVOID_TERM_LENGTH,
     maxLength: MAX_AVOID_TERM_LENGTH,
@@ -95,18 +95,18 @@ export function validateAvoidTerm(
 
 export function assertValid(
   parameterName: string,
-  problem: ValidationProblem | null,
+  error: ValidationError | null,
 ): void {
-  if (problem) throw new RangeError(`Invalid ${parameterName}: ${problem}`);
+  if (error) throw new RangeError(`Invalid ${parameterName}: ${error}`);
 }
 
 /** Ignores `too_many`, because a merge of two phones can exceed a count limit. */
-export function getRenameProblem(
-  problem: ValidationProblem | null,
-): ValidationProblem | null {
-  return problem === 'too_many' ? null : problem;
+export function getRenameError(
+  error: ValidationError | null,
+): ValidationError | null {
+  return error === 'too_many' ? null : error;
 }
 
-export function assertValidRename(problem: ValidationProblem | null): void {
-  assertValid('name', getRenameProblem(problem));
+export function assertValidRename(error: ValidationError | null): void {
+  assertValid('name', getRenameError(error));
 }

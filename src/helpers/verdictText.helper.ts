@@ -1,5 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { Conflict, Evidence, NovaFinding } from '../types/evaluation.type';
+import type {
+  Conflict,
+  Evaluation,
+  Evidence,
+  NovaFinding,
+} from '../types/evaluation.type';
 import type { Language } from '../types/locale.type';
 import type { Product, ProductSummary } from '../types/product.type';
 import type { Household } from '../types/profile.type';
@@ -22,6 +27,13 @@ export function getLightName(
 }
 
 /** Whether a conflict is certain (red) rather than precautionary (amber). */
+export function isAllergenInfoUnavailable({
+  listStatus,
+  uncheckedAllergens,
+}: Evaluation): boolean {
+  return listStatus !== 'recognised' || uncheckedAllergens.length > 0;
+}
+
 export function isCertainConflict(conflict: Conflict): boolean {
   return conflict.type !== 'allergen' || conflict.state === 'contains';
 }

@@ -28,8 +28,9 @@ export function useHistorySearch(
   const deferredQuery = useDeferredValue(query);
   const isBeyondFirstPage =
     query !== '' || filter !== 'all' || displayLimit > FIRST_PAGE_SIZE;
-  const needsAll = isBeyondFirstPage && visibleHistoryLimit > FIRST_PAGE_SIZE;
-  const history = useHistory(needsAll);
+  const shouldLoadAllEntries =
+    isBeyondFirstPage && visibleHistoryLimit > FIRST_PAGE_SIZE;
+  const history = useHistory(shouldLoadAllEntries);
 
   const entries = useMemo(() => {
     const visibleEntries = history.entries.slice(0, visibleHistoryLimit);
@@ -48,7 +49,7 @@ export function useHistorySearch(
   return {
     entries,
     isHistoryEmpty: history.entries.length === 0,
-    isLoading: needsAll && !history.isComplete,
+    isLoading: shouldLoadAllEntries && !history.isComplete,
     hasHiddenEntries: history.entries.length > visibleHistoryLimit,
     showNextPage() {
       if (entries.length === displayLimit) setDisplayLimit(displayLimit * 2);

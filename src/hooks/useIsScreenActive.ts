@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useServices } from '../context/ServicesContext';
+import { useIsSheetOpen } from '../context/SheetContext';
 import { useObservable } from './useObservable';
 
-/** Whether the screen is focused and the app is in the foreground. */
+/** Whether the screen is focused, no sheet covers it and the app is in the foreground. */
 export function useIsScreenActive(): boolean {
   const isForeground = useObservable(useServices().device.isForeground);
-  return useIsFocused() && isForeground;
+  const isSheetOpen = useIsSheetOpen();
+  return useIsFocused() && !isSheetOpen && isForeground;
 }

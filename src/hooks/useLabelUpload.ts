@@ -1,14 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { analyzeProduct } from '../analysis/analyzeProduct';
 import { useServices } from '../context/ServicesContext';
 import { createEmptyProduct } from '../helpers/labelResult.helper';
+import { showToast } from '../helpers/toast.helper';
 import type { LabelFailure } from '../services/label.service';
 import type { CropRegion, Photo } from '../types/device.type';
 import type { ProductKind } from '../types/product.type';
+import type { LabelResult } from '../types/userData.type';
 import { useSaveEdit } from './useSaveEdit';
 
-export type UploadState =
-  'idle' | 'sending' | Exclude<LabelFailure, 'cancelled'>;
+export type UploadState = 'idle' | 'sending' | LabelFailure;
 
 interface LabelUpload {
   state: UploadState;
@@ -22,6 +24,7 @@ export function useLabelUpload(
   barcode: string,
   knownKind?: ProductKind,
 ): LabelUpload {
+  const { t } = useTranslation();
   const { labels, labelResults } = useServices();
   const saveEdit = useSaveEdit();
   const [state, setState] = useState<UploadState>('idle');
@@ -29,14 +32,24 @@ export function useLabelUpload(
 
   useEffect(() => () => controller.current?.abort(), []);
 
+  /** The previous result may hold the user's corrections, so replacing it can be undone. */
+  async function replaceResult(result: LabelResult): Promise<void> {
+    const previousResult = await labelResults.getResult(barcode);
+    await labelResults.saveResult(result);
+    if (previousResult)
+      showToast(t('label.replaced'), () =>
+        saveEdit(labelResults.saveResult(previousResult)),
+      );
+  }
+
   async function sendPhoto(photo: Photo, region: CropRegion): Promise<boolean> {
     controller.current = new AbortController();
     const { signal } = controller.current;
     setState('sending');
     const reading = await labels.readLabel(photo, region, signal);
-    if (signal.aborted) return false;
+    if (!reading || signal.aborted) return false;
     if ('failure' in reading) {
-      setState(reading.failure === 'cancelled' ? 'idle' : reading.failure);
+      setState(reading.failure);
       return false;
     }
 
@@ -45,7 +58,7 @@ export function useLabelUpload(
       knownKind ??
       analyzeProduct({ ...createEmptyProduct(barcode), ingredientsText }).kind;
     const isSaved = await saveEdit(
-      labelResults.saveResult({ barcode, ingredientsText, kind }),
+      replaceResult({ barcode, ingredientsText, kind }),
     );
     setState('idle');
     return isSaved;

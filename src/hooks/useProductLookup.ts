@@ -17,7 +17,7 @@ export function useProductLookup({
   barcode,
   scannedAt,
 }: ProductRequest): ProductLookup {
-  const { scans, labelResults, device } = useServices();
+  const { scans, labelResults, pendingScans, device } = useServices();
   const labelChangeCount = useObservable(labelResults.changeCount);
   const storedProduct = useStoredProduct(barcode.code);
   const { data, isFetching, refetch } = useQuery({
@@ -31,15 +31,30 @@ export function useProductLookup({
   });
 
   const hasFailed = data?.status === 'failed';
+  const isStale =
+    hasFailed || (data?.status === 'found' && data.hasRefreshFailed);
   useEffect(() => {
-    if (hasFailed) return device.isOnline.subscribe(refetch);
-  }, [device.isOnline, hasFailed, refetch]);
+    if (isStale) return device.isOnline.subscribe(refetch);
+  }, [device.isOnline, isStale, refetch]);
+
+  // The pending-scan resolver can find the product while its failure is on screen.
+  useEffect(() => {
+    if (!hasFailed) return;
+    return pendingScans.scans.subscribe(() => {
+      if (!pendingScans.findScan(barcode.code))
+        void refetch({ cancelRefetch: false });
+    });
+  }, [barcode.code, hasFailed, pendingScans, refetch]);
 
   function getState(): LookupState {
-    if (data && !isFetching) return data;
+    if (data && (!isFetching || data.status === 'found')) return data;
     // What the user has already seen or photographed does not wait for the network.
     if (storedProduct && (!scannedAt || storedProduct.source === 'ai_label')) {
-      return { status: 'found', product: storedProduct, isExpired: false };
+      return {
+        status: 'found',
+        product: storedProduct,
+        hasRefreshFailed: false,
+      };
     }
     return { status: 'loading' };
   }

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../context/ServicesContext';
 import { describeAccountError } from '../helpers/accountError.helper';
+import { useCountdown } from './useCountdown';
 import { useLocale } from './useLocale';
 
 export const CODE_LENGTH = 6;
@@ -28,21 +29,13 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
   const { language } = useLocale();
   const [recipient, setRecipient] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [secondsUntilResend, setSecondsUntilResend] = useState(0);
+  const { remainingSeconds, startCountdown } =
+    useCountdown(RESEND_DELAY_SECONDS);
   const { mutate: sendRequest, isPending } = useMutation({
     mutationFn: (request: () => Promise<void>) => request(),
     onMutate: () => setErrorMessage(null),
     onError: error => setErrorMessage(describeAccountError(t, error)),
   });
-
-  useEffect(() => {
-    if (secondsUntilResend === 0) return;
-    const timer = setTimeout(
-      () => setSecondsUntilResend(secondsUntilResend - 1),
-      1000,
-    );
-    return () => clearTimeout(timer);
-  }, [secondsUntilResend]);
 
   function requestCode(typedEmail: string): void {
     if (isPending) return;
@@ -54,7 +47,7 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
     sendRequest(() => account.requestCode(email, language), {
       onSuccess() {
         setRecipient(email);
-        setSecondsUntilResend(RESEND_DELAY_SECONDS);
+        startCountdown();
       },
     });
   }
@@ -79,7 +72,7 @@ export function useSignIn(onSignedIn: () => void): SignInFlow {
     recipient,
     errorMessage,
     isBusy: isPending,
-    secondsUntilResend,
+    secondsUntilResend: remainingSeconds,
     requestCode,
     verifyCode,
     changeEmail,

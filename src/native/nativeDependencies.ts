@@ -10,6 +10,7 @@ import { hapticsAdapter } from './hapticsAdapter';
 import { createKeyValueStorage } from './keyValueStorage';
 import { observeNetworkStatus } from './networkStatus';
 import { photoAdapter } from './photoAdapter';
+import { observeScreenReaderStatus } from './screenReaderStatus';
 import { shareAdapter } from './shareAdapter';
 import { tokenStorage } from './tokenStorage';
 
@@ -29,6 +30,7 @@ export function createNativeDependencies(): Omit<
     haptics: hapticsAdapter,
     isOnline: observeNetworkStatus(isForeground),
     isForeground,
+    isScreenReaderOn: observeScreenReaderStatus(),
     locale: observeDeviceLocale(isForeground),
   };
 }

@@ -28,8 +28,10 @@ export default function Comparison({
     >
       {state.status === 'found' ? (
         <ComparisonTable
+          key={state.product.barcode}
           first={first}
           second={state.product}
+          hasSecondRefreshFailed={state.hasRefreshFailed}
           onOpenProduct={product =>
             navigation.push('Product', { barcode: { code: product.barcode } })
           }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AlternativeList from '../components/AlternativeList';
 import ChipGroup from '../components/ChipGroup';
-import AlternativeChoices from '../components/Comparison/AlternativeChoices';
 import HistoryChoices from '../components/Comparison/HistoryChoices';
 import BarcodeInput from '../components/Scan/BarcodeInput';
 import Screen from '../components/Screen';
@@ -61,7 +61,7 @@ export default function ComparisonPicker({
         />
       )}
       {source === 'alternatives' && (
-        <AlternativeChoices
+        <AlternativeList
           alternatives={alternatives}
           onChoose={openComparison}
         />

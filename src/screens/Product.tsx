@@ -47,7 +47,7 @@ export default function Product({
         <ProductDetails
           key={state.product.barcode}
           product={state.product}
-          isExpired={state.isExpired}
+          hasRefreshFailed={state.hasRefreshFailed}
         />
       ) : (
         <LookupStatus

@@ -24,7 +24,6 @@ const responseSchema = z.object({ ingredientsText: z.string() });
 export type LabelFailure =
   | 'unreadable'
   | 'invalid_photo'
-  | 'cancelled'
   | 'timeout'
   | 'offline'
   | 'unauthorised'
@@ -36,11 +35,12 @@ export type LabelReading =
   { ingredientsText: string } | { failure: LabelFailure };
 
 export interface LabelService {
+  /** Resolves to `null` when `signal` aborts the request. */
   readLabel(
     photo: Photo,
     region: CropRegion,
     signal: AbortSignal,
-  ): Promise<LabelReading>;
+  ): Promise<LabelReading | null>;
 }
 
 interface Dependencies {
@@ -48,12 +48,13 @@ interface Dependencies {
   serverClient: AxiosInstance;
 }
 
-function classifyUploadError(error: unknown): LabelFailure {
+function toFailedReading(error: unknown): LabelReading | null {
   if (getServerErrorCode(error) === 'premium_required')
-    return 'premium_required';
+    return { failure: 'premium_required' };
   const kind = classifyRequestError(error);
-  if (kind === 'refused') return 'invalid_photo';
-  return kind === 'unexpected' ? 'server' : kind;
+  if (kind === 'cancelled') return null;
+  if (kind === 'refused') return { failure: 'invalid_photo' };
+  return { failure: kind === 'unexpected' ? 'server' : kind };
 }
 
 export function createLabelService({
@@ -94,7 +95,7 @@ export function createLabelService({
           ? { ingredientsText }
           : { failure: 'unreadable' };
       } catch (error) {
-        return { failure: classifyUploadError(error) };
+        return toFailedReading(error);
       }
     },
   };

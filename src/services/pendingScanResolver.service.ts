@@ -36,7 +36,7 @@ export function createPendingScanResolver({
 }: Dependencies): PendingScanResolver {
   let isResolving = false;
 
-  /** Yesterday's scans must not use up today's free scans without being asked for. */
+  /** A scan from an earlier day counts against a free user's quota only when tapped. */
   function isResolvable({ barcode, scannedAt }: PendingScan): boolean {
     return (
       pendingScans.findScan(barcode.code)?.status === 'waiting' &&

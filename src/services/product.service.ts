@@ -47,7 +47,7 @@ export function createProductService(
           return { status: 'not_found' };
         if (result.status === 'found') {
           const product = { ...result.product, barcode: code };
-          return { status: 'found', product, isExpired: false };
+          return { status: 'found', product, hasRefreshFailed: false };
         }
       }
     }
@@ -65,7 +65,11 @@ export function createProductService(
   ): Promise<LookupResult> {
     const cachedProduct = await getCachedProduct(barcode.code);
     if (cachedProduct && isCacheEntryFresh(cachedProduct)) {
-      return { status: 'found', product: cachedProduct, isExpired: false };
+      return {
+        status: 'found',
+        product: cachedProduct,
+        hasRefreshFailed: false,
+      };
     }
 
     const result = await fetchFromDatabases(barcode, signal);
@@ -73,7 +77,11 @@ export function createProductService(
       void cache.writeEntry(barcode.code, result.product);
     }
     if (result.status === 'failed' && cachedProduct) {
-      return { status: 'found', product: cachedProduct, isExpired: true };
+      return {
+        status: 'found',
+        product: cachedProduct,
+        hasRefreshFailed: true,
+      };
     }
     return result;
   }

@@ -90,9 +90,9 @@ export async function createProfileService(
       editRecords(() => {
         const term = normalizeInput(text);
         const terms = listAvoidTerms(getPreferences(memberId, 'avoidTerm'));
-        const problem = validateAvoidTerm(term, terms);
-        if (problem === 'duplicate') return [];
-        assertValid('term', problem);
+        const error = validateAvoidTerm(term, terms);
+        if (error === 'duplicate') return [];
+        assertValid('term', error);
         return [{ type: 'avoidTerm', memberId, term, deleted: false }];
       }),
 

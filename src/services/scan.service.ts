@@ -72,9 +72,10 @@ export function createScanService({
       isFound ? lookup.product : null,
       labelResult,
     );
-    return product
-      ? { status: 'found', product, isExpired: isFound && lookup.isExpired }
-      : lookup;
+    const hasRefreshFailed = isFound
+      ? lookup.hasRefreshFailed
+      : lookup.status === 'failed';
+    return product ? { status: 'found', product, hasRefreshFailed } : lookup;
   }
 
   async function recordFoundScan(
@@ -134,8 +135,10 @@ export function createScanService({
       )
         return { status: 'limit_reached' };
       const result = await findProduct(scan.barcode, signal);
-      // An aborted scan is neither counted nor stored.
-      if (signal?.aborted) return result;
+      // A label result is displayed during the lookup, so the user has seen it even after an abort.
+      const isLabelResult =
+        result.status === 'found' && result.product.source === 'ai_label';
+      if (signal?.aborted && !isLabelResult) return result;
       // A retry and the pending-scan resolver can look up one scan concurrently.
       if (!savedScanIds.has(scanId))
         await recordScan(scan, result).catch(onWriteFailure);

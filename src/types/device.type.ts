@@ -127,6 +127,7 @@ export interface AppDependencies {
   haptics: HapticsAdapter;
   isOnline: Observable<boolean>;
   isForeground: Observable<boolean>;
+  isScreenReaderOn: Observable<boolean>;
   locale: Observable<DeviceLocale>;
   createBilling(entitlementApi: EntitlementApi): BillingService;
 }

@@ -18,8 +18,8 @@ export interface LookupFailure {
 }
 
 export type LookupResult =
-  /** `isExpired`: the refresh failed, so this is a cached copy older than seven days. */
-  | { status: 'found'; product: Product; isExpired: boolean }
+  /** `hasRefreshFailed`: `product` holds only an expired cached copy or a label result. */
+  | { status: 'found'; product: Product; hasRefreshFailed: boolean }
   | { status: 'not_found' }
   | LookupFailure;
 

@@ -88,6 +88,7 @@ export class BrowserPhone {
       haptics: this.haptics,
       isOnline: this.isOnline,
       isForeground: this.isForeground,
+      isScreenReaderOn: createObservable(false),
       locale: this.locale,
       createBilling: entitlementApi => this.createBilling(entitlementApi),
     };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  getRenameProblem,
+  getRenameError,
   MAX_COLLECTIONS,
   MAX_COLLECTION_NAME_LENGTH,
   validateCollectionName,
@@ -28,8 +28,8 @@ export default function CollectionNameDialog({
     .map(({ name }) => name);
 
   function validateName(name: string): string | null {
-    const problem = validateCollectionName(name, otherNames);
-    const error = collection ? getRenameProblem(problem) : problem;
+    const nameError = validateCollectionName(name, otherNames);
+    const error = collection ? getRenameError(nameError) : nameError;
     return (
       error &&
       t(`collections.error.${error}`, {

@@ -11,11 +11,13 @@ import {
   describeNutritionBasis,
   getProductName,
 } from '../../helpers/verdictText.helper';
+import { useAlertFeedback } from '../../hooks/useAlertFeedback';
 import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
 import type { Product } from '../../types/product.type';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import ProductCredit from '../Product/ProductCredit';
+import RefreshFailureNote from '../Product/RefreshFailureNote';
 import ProductImage from '../ProductImage';
 import StatusView from '../StatusView';
 import Tag from '../Tag';
@@ -27,12 +29,14 @@ const SIDES = [0, 1] as const;
 interface Props {
   first: Product;
   second: Product;
+  hasSecondRefreshFailed: boolean;
   onOpenProduct(product: Product): void;
 }
 
 export default function ComparisonTable({
   first,
   second,
+  hasSecondRefreshFailed,
   onOpenProduct,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -41,6 +45,8 @@ export default function ComparisonTable({
     { product: first, evaluation: evaluateProduct(first) },
     { product: second, evaluation: evaluateProduct(second) },
   ];
+  // The first product's alerts were given on its own screen.
+  useAlertFeedback(pair[1].evaluation);
 
   if (pair.some(({ evaluation }) => evaluation.kind === 'cosmetic')) {
     return (
@@ -82,6 +88,12 @@ export default function ComparisonTable({
         {renderHeading(first)}
         {renderHeading(second)}
       </View>
+      {hasSecondRefreshFailed && (
+        <RefreshFailureNote
+          product={second}
+          title={getProductName(t, second.barcode, second)}
+        />
+      )}
       {!isNutritionComparable(pair) && (
         <Banner tone="info" message={t('comparison.differentBasis')} />
       )}

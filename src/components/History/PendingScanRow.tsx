@@ -27,6 +27,7 @@ export default function PendingScanRow({ scan }: Props): ReactNode {
   );
   const deleteWithUndo = useUndoableDeletion();
   const { barcode, scannedAt, status } = scan;
+  const timeText = `${formatDate(scannedAt)} · ${formatTime(scannedAt)}`;
   const statusText = t(`pending.status.${status}`);
 
   function deleteScan(): Promise<boolean> {
@@ -40,7 +41,7 @@ export default function PendingScanRow({ scan }: Props): ReactNode {
   return (
     <SwipeToDelete onDelete={deleteScan}>
       <RowCard
-        label={`${barcode.code}, ${statusText}`}
+        label={`${barcode.code}, ${timeText}, ${statusText}`}
         leading={
           <IconBadge
             icon={status === 'waiting' ? 'hourglass-outline' : 'help'}
@@ -53,7 +54,7 @@ export default function PendingScanRow({ scan }: Props): ReactNode {
       >
         <AppText variant="label">{barcode.code}</AppText>
         <AppText variant="caption" isSecondary>
-          {`${formatDate(scannedAt)} · ${formatTime(scannedAt)}`}
+          {timeText}
         </AppText>
         <TagList tags={[{ tone: 'neutral', label: statusText }]} />
       </RowCard>

@@ -39,7 +39,7 @@ export default function CropEditor({
     width: Math.max(frame.width - MIN_TARGET_SIZE, 1),
     height: Math.max(frame.height - MIN_TARGET_SIZE, 1),
   });
-  const shadeWidths = {
+  const overlayWidths = {
     borderLeftWidth: box.left * displaySize.width,
     borderTopWidth: box.top * displaySize.height,
     borderRightWidth: (1 - box.right) * displaySize.width,
@@ -60,7 +60,7 @@ export default function CropEditor({
             resizeMethod="resize"
             style={displaySize}
           />
-          <View style={[styles.shade, shadeWidths]}>
+          <View style={[styles.overlay, overlayWidths]}>
             <View style={styles.outline} />
           </View>
         </View>
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   },
   canvas: { position: 'absolute' },
   photo: { margin: MIN_TARGET_SIZE / 2 },
-  shade: { position: 'absolute', inset: 0, borderColor: BACKDROP_COLOR },
+  overlay: { position: 'absolute', inset: 0, borderColor: BACKDROP_COLOR },
   outline: { flex: 1, borderWidth: 2, borderColor: DARK_SURFACE.actionColor },
 });

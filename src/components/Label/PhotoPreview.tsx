@@ -7,9 +7,9 @@ import { useLabelUpload } from '../../hooks/useLabelUpload';
 import type { Photo } from '../../types/device.type';
 import type { ProductKind } from '../../types/product.type';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
+import ErrorBanner from '../ErrorBanner';
 import Row from '../Row';
 import CropEditor from './CropEditor';
 
@@ -50,7 +50,7 @@ export default function PhotoPreview({
           {t(isSending ? 'label.reading' : 'label.cropHint')}
         </AppText>
       ) : (
-        <Banner tone="danger" message={t(`label.error.${state}`)} />
+        <ErrorBanner message={t(`label.error.${state}`)} />
       )}
       <Row isWrapping>
         <Button

@@ -5,10 +5,10 @@ import { useServices } from '../../context/ServicesContext';
 import { useCameraSession } from '../../hooks/useCameraSession';
 import type { Photo, PhotoCameraHandle } from '../../types/device.type';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import Button from '../Button';
 import CameraAccessCard from '../Camera/CameraAccessCard';
 import CameraFrame from '../Camera/CameraFrame';
+import ErrorBanner from '../ErrorBanner';
 import Row from '../Row';
 
 interface Props {
@@ -41,7 +41,7 @@ export default function PhotoSource({ onPhoto }: Props): ReactNode {
         </CameraFrame>
       )}
       <CameraAccessCard session={session} />
-      {isError && <Banner tone="danger" message={t('label.error.capture')} />}
+      {isError && <ErrorBanner message={t('label.error.capture')} />}
       <Row isWrapping>
         <Button
           variant={hasCamera ? 'secondary' : 'primary'}

@@ -9,6 +9,7 @@ import type { PlanId } from '../../types/billing.type';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
+import ErrorBanner from '../ErrorBanner';
 import Spinner from '../Spinner';
 import PlanOption from './PlanOption';
 
@@ -30,7 +31,7 @@ export default function PlanOffer(): ReactNode {
       {plans.isPending && <Spinner />}
       {plans.isError && (
         <>
-          <Banner tone="danger" message={t('paywall.outcome.failed')} />
+          <ErrorBanner message={t('paywall.outcome.failed')} />
           <Button label={t('common.retry')} onPress={plans.refetch} />
         </>
       )}

@@ -1,16 +1,14 @@
-import type { TFunction } from 'i18next';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
-import { useServices } from '../../context/ServicesContext';
 import {
   describeConflictEvidence,
   getConflictName,
+  isAllergenInfoUnavailable,
   isCertainConflict,
   listAffectedMembers,
-  listConflicts,
 } from '../../helpers/verdictText.helper';
+import { useAlertFeedback } from '../../hooks/useAlertFeedback';
 import { useHousehold } from '../../hooks/useHousehold';
 import type { Conflict, Evaluation } from '../../types/evaluation.type';
 import AppText from '../AppText';
@@ -20,40 +18,12 @@ interface Props {
   evaluation: Evaluation;
 }
 
-function isAllergenInfoUnavailable({
-  listStatus,
-  uncheckedAllergens,
-}: Evaluation): boolean {
-  return listStatus !== 'recognised' || uncheckedAllergens.length > 0;
-}
-
-function getAnnouncement(t: TFunction, evaluation: Evaluation): string | null {
-  if (evaluation.conflicts.length > 0) {
-    return t('alerts.announcement', {
-      conflicts: listConflicts(t, evaluation.conflicts),
-    });
-  }
-  return isAllergenInfoUnavailable(evaluation) ? t('alerts.unavailable') : null;
-}
-
 export default function AlertBanners({ evaluation }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const household = useHousehold();
-  const { haptics } = useServices().device;
   const { conflicts, listStatus } = evaluation;
-  const announcement = getAnnouncement(t, evaluation);
-  const hasPulsed = useRef(false);
-
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-
-  useEffect(() => {
-    if (conflicts.length === 0 || hasPulsed.current) return;
-    hasPulsed.current = true;
-    haptics.triggerAlertPulse();
-  }, [conflicts, haptics]);
+  useAlertFeedback(evaluation);
 
   function renderBanner(
     tone: 'danger' | 'caution',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import type { EvaluatedProduct } from '../../analysis/compareProducts';
-import { SPACING } from '../../constants/layout';
+import { SCREEN_READER_HIT_SLOP, SPACING } from '../../constants/layout';
 import { LIGHT_STYLES } from '../../constants/verdictStyles';
 import { getProductName } from '../../helpers/verdictText.helper';
 import AppText from '../AppText';
@@ -29,6 +29,7 @@ export default function AlternativeCard({
 
   return (
     <Pressable
+      hitSlop={SCREEN_READER_HIT_SLOP}
       accessibilityRole="button"
       accessibilityLabel={[name, product.brand, lightTag.label, scoreText]
         .filter(Boolean)

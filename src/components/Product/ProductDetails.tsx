@@ -19,12 +19,12 @@ import ScoreCard from './ScoreCard';
 
 interface Props {
   product: Product;
-  isExpired: boolean;
+  hasRefreshFailed: boolean;
 }
 
 export default function ProductDetails({
   product,
-  isExpired,
+  hasRefreshFailed,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const openLabelCapture = useOpenLabelCapture();
@@ -59,7 +59,7 @@ export default function ProductDetails({
       <ProductNotes
         product={product}
         evaluation={evaluation}
-        isExpired={isExpired}
+        hasRefreshFailed={hasRefreshFailed}
       />
       {isVerdictPainted && (
         <>

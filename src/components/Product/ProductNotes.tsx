@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isStoreInternalCode } from '../../helpers/barcode.helper';
 import { describeEvidence } from '../../helpers/verdictText.helper';
-import { useLocale } from '../../hooks/useLocale';
 import type { Evaluation, EvaluationNote } from '../../types/evaluation.type';
 import type { Product } from '../../types/product.type';
 import Banner from '../Banner';
+import RefreshFailureNote from './RefreshFailureNote';
 
 interface Props {
   product: Product;
   evaluation: Evaluation;
-  isExpired: boolean;
+  hasRefreshFailed: boolean;
 }
 
 function describeNote(
@@ -38,10 +38,9 @@ function describeNote(
 export default function ProductNotes({
   product,
   evaluation,
-  isExpired,
+  hasRefreshFailed,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
   const undetectedNames = evaluation.undetectedAllergens.map(allergen =>
     t(`allergen.${allergen}`).toLowerCase(),
   );
@@ -51,14 +50,7 @@ export default function ProductNotes({
       {isStoreInternalCode(product.barcode) && (
         <Banner tone="info" message={t('product.storeCode')} />
       )}
-      {isExpired && (
-        <Banner
-          tone="info"
-          message={t('product.expiredCopy', {
-            date: formatDate(product.fetchedAt),
-          })}
-        />
-      )}
+      {hasRefreshFailed && <RefreshFailureNote product={product} />}
       {evaluation.notes.map((note, index) => (
         <Banner
           key={index}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  getRenameProblem,
+  getRenameError,
   MAX_MEMBERS,
   MAX_MEMBER_NAME_LENGTH,
   validateMemberName,
@@ -28,8 +28,8 @@ export default function MemberNameDialog({
   );
 
   function validateName(name: string): string | null {
-    const problem = validateMemberName(name, otherNames);
-    const error = member ? getRenameProblem(problem) : problem;
+    const nameError = validateMemberName(name, otherNames);
+    const error = member ? getRenameError(nameError) : nameError;
     return (
       error &&
       t(`household.error.${error}`, {

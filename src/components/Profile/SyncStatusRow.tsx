@@ -13,7 +13,7 @@ export default function SyncStatusRow(): ReactNode {
   const { phase, unsentEditCount, refusedRecordCount, lastSyncedAt } =
     useObservable(sync.status);
   const isBlocked = phase === 'offline' || phase === 'retrying';
-  const isBehind = unsentEditCount > 0 || lastSyncedAt === null;
+  const hasUnsyncedState = unsentEditCount > 0 || lastSyncedAt === null;
 
   function getDetail(): string | undefined {
     if (unsentEditCount > 0)
@@ -32,7 +32,7 @@ export default function SyncStatusRow(): ReactNode {
         icon={isBlocked ? 'cloud-offline' : 'cloud-done'}
         tone={isBlocked ? 'caution' : 'success'}
         title={t(
-          `sync.phase.${phase === 'idle' && isBehind ? 'syncing' : phase}`,
+          `sync.phase.${phase === 'idle' && hasUnsyncedState ? 'syncing' : phase}`,
         )}
         detail={getDetail()}
         onPress={() => sync.syncNow()}

@@ -28,7 +28,7 @@ export default function BarcodeViewfinder({
   const { isActive } = session.viewProps;
 
   useEffect(() => {
-    if (isActive) readFilter.resume();
+    if (isActive) readFilter.resumeTracking();
   }, [isActive, readFilter]);
 
   function handleRead(read: BarcodeRead): void {

@@ -23,6 +23,7 @@ export default function SearchResults({ result, onBarcode }: Props): ReactNode {
     );
     return (
       <StatusView
+        isAnnounced
         icon="cloud-offline"
         tone="caution"
         title={title}
@@ -33,6 +34,7 @@ export default function SearchResults({ result, onBarcode }: Props): ReactNode {
   if (result.hits.length === 0) {
     return (
       <StatusView
+        isAnnounced
         icon="search"
         tone="neutral"
         title={t('search.noResults')}

@@ -25,6 +25,7 @@ export default function WeekChart({ days }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatWeekday, formatNumber } = useLocale();
+  // The screen and the card each have a padding on both sides.
   const chartWidth = useWindowDimensions().width - 4 * SPACING.md;
   const data = days.map(day => ({
     ...day,

@@ -11,7 +11,7 @@ interface BackCameraProps extends Omit<BarcodeCameraProps, 'onRead'> {
   output: CameraOutput;
 }
 
-function CameraSession({
+function SessionView({
   output,
   isActive,
   isTorchOn,
@@ -66,5 +66,5 @@ export default function BackCamera(props: BackCameraProps): ReactElement {
     }
   }
 
-  return <CameraSession key={sessionKey} {...props} />;
+  return <SessionView key={sessionKey} {...props} />;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import AllergenChecklist from '../../components/Profile/AllergenChecklist';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useHousehold } from '../../hooks/useHousehold';
 import OnboardingPage, { type OnboardingProgress } from './OnboardingPage';
 
@@ -11,6 +12,7 @@ interface Props {
 
 export default function AllergenPage({ progress }: Props): ReactNode {
   const { t } = useTranslation();
+  const isGuardActive = useDoubleTapGuard();
   const [owner] = useHousehold();
   const hasSelection = owner.allergens.length > 0;
   return (
@@ -23,6 +25,7 @@ export default function AllergenPage({ progress }: Props): ReactNode {
           variant={hasSelection ? 'primary' : 'secondary'}
           label={t(hasSelection ? 'common.next' : 'common.skip')}
           onPress={progress.goForward}
+          isDisabled={isGuardActive}
         />
       }
     >

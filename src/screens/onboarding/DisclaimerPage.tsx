@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import DisclaimerCard from '../../components/DisclaimerCard';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import OnboardingPage, { type OnboardingProgress } from './OnboardingPage';
 import PackageIllustration from './PackageIllustration';
 
@@ -11,6 +12,7 @@ interface Props {
 
 export default function DisclaimerPage({ progress }: Props): ReactNode {
   const { t } = useTranslation();
+  const isGuardActive = useDoubleTapGuard();
   return (
     <OnboardingPage
       progress={progress}
@@ -20,6 +22,7 @@ export default function DisclaimerPage({ progress }: Props): ReactNode {
         <Button
           label={t('onboarding.disclaimer.accept')}
           onPress={progress.goForward}
+          isDisabled={isGuardActive}
         />
       }
     >

@@ -39,7 +39,7 @@ export default function Onboarding(): ReactNode {
       return <AllergenPage progress={progress} />;
     case 'camera':
       return <CameraPage progress={progress} />;
-    default:
+    case 'account':
       return <AccountPage progress={progress} />;
   }
 }

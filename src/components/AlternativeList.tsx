@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EvaluatedProduct } from '../../analysis/compareProducts';
-import { getProductName } from '../../helpers/verdictText.helper';
-import { useOpenAlternative } from '../../hooks/useOpenAlternative';
-import type { ProductRequest } from '../../types/navigation.type';
-import AppText from '../AppText';
-import ProductImage from '../ProductImage';
-import RowCard from '../RowCard';
-import TagList from '../TagList';
-import { getLightTag } from '../verdictTags';
+import type { EvaluatedProduct } from '../analysis/compareProducts';
+import { getProductName } from '../helpers/verdictText.helper';
+import { useOpenAlternative } from '../hooks/useOpenAlternative';
+import type { ProductRequest } from '../types/navigation.type';
+import AppText from './AppText';
+import ProductImage from './ProductImage';
+import RowCard from './RowCard';
+import TagList from './TagList';
+import { getLightTag } from './verdictTags';
 
 interface Props {
   alternatives: EvaluatedProduct[];
   onChoose(request: ProductRequest): void;
 }
 
-export default function AlternativeChoices({
+export default function AlternativeList({
   alternatives,
   onChoose,
 }: Props): ReactNode {
