@@ -161,4 +161,12 @@ describe('additives in the text', () => {
 
     expect(additives.map(additive => additive.code)).toEqual(['E1520', 'E500']);
   });
+
+  it.each([
+    ['Acqua, addensanti: E401-410-412.', ['E401', 'E410', 'E412']],
+    ['Sucre, carbonates et citrates de sodium.', ['E331', 'E500']],
+    ['Cerdo, nitrito y nitrato de sodio.', ['E250', 'E251']],
+  ])('finds each additive of a contracted series: %s', (text, expected) => {
+    expect(findCodes(text)).toEqual(expected);
+  });
 });

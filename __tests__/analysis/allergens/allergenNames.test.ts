@@ -160,4 +160,26 @@ describe('allergen names', () => {
   ])('keeps dairy that stands beside a plant name: %j', (text, expected) => {
     expect(readAlerts(text).contains).toEqual(expected);
   });
+
+  it.each([
+    ['Agua, filete de dorada, sal.', ['fish']],
+    ['Eau, chair de coques, sel.', ['molluscs']],
+    ['Flour blend, water, salt.', ['gluten']],
+    ['Zucker, Haselnuss-Milchcreme.', ['milk', 'nuts']],
+    ['Zucker, Butter-Nuss-Gebäck.', ['gluten', 'milk', 'nuts']],
+  ])(
+    'keeps an allergen that only resembles an exception: %s',
+    (text, expected) => {
+      expect(readAlerts(text).contains).toEqual(expected);
+    },
+  );
+
+  it.each([
+    ['sugar peanuts milk cocoa salt', ['milk']],
+    ['Sugar, almond cream cheese filling.', ['milk']],
+    ['Sucre, compote pomme noisette.', ['nuts']],
+    ['Pasta, pomodoro, sale.', ['gluten']],
+  ])('reports an ambiguous phrase as may contain: %s', (text, expected) => {
+    expect(readAlerts(text).mayContain).toEqual(expected);
+  });
 });

@@ -23,6 +23,19 @@ describe('allergen evidence', () => {
     ).toBe(expected);
   });
 
+  it.each([
+    ['Sugar, qxzas brrtw kkfqw milk wwqas ytrzx lkjhg', 'kkfqw milk wwqas'],
+    [
+      'soy lecithin corn starch barley malt extract modified milk peanut oil monoglycerides baking soda',
+      'extract modified milk peanut oil',
+    ],
+    [`Sugar, ${'qxz'.repeat(10)}cheese${'qxz'.repeat(10)}`, 'cheese'],
+  ])('keeps the quote short in damaged text: %s', (text, expected) => {
+    expect(analyzeText(text).allergens.milk.evidence).toMatchObject([
+      { text: expected },
+    ]);
+  });
+
   it('keeps only the evidence for the strongest state', () => {
     const { nuts } = analyzeText(
       'Almonds, sugar. May contain walnuts.',

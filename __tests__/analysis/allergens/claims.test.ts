@@ -114,13 +114,17 @@ describe('free-from claims', () => {
       ['milk'],
     ],
     ['Arroz, sal. No es apto para alérgicos al huevo.', ['eggs']],
+    ['Reis, Salz. Für Milchallergiker nicht geeignet.', ['milk']],
   ])('reads a negated claim as a precaution: %s', (text, expected) => {
     expect(readAlerts(text)).toEqual({ contains: [], mayContain: expected });
   });
 
   it.each([
     'Sugar, cocoa. Suitable for people with a milk allergy.',
+    'Rice, salt, suitable for people with a milk allergy',
     'Arroz, sal. Apto para intolerantes a la lactosa.',
+    'Riz, sel. Convient aux personnes allergiques au lait.',
+    'Arroz, sal. Adequado para intolerantes à lactose.',
   ])('raises no alert for a suitability claim: %s', text => {
     expect(readAlerts(text)).toEqual({ contains: [], mayContain: [] });
   });

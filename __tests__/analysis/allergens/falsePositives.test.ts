@@ -90,4 +90,21 @@ describe('words that only resemble an allergen', () => {
       expect(readAlerts(text)).toEqual({ contains: [], mayContain: [] });
     },
   );
+
+  it.each([
+    ['Riso. Proteini 7,5g So 2,13g', []],
+    ['Wine, SO2 (0,2%)', ['sulphites']],
+    ['Wine, SO2 80 mg/l', ['sulphites']],
+  ])('tells SO2 from a damaged nutrition row: %s', (text, expected) => {
+    expect(readAlerts(text).contains).toEqual(expected);
+  });
+
+  it.each([
+    'Zucchero, pasta di cacao.',
+    'Tomate en pasta, sal.',
+    'Pommes noisettes, sel.',
+    'Butternusskürbis, Salz.',
+  ])('raises no alert for the other meaning of an ambiguous word: %s', text => {
+    expect(readAlerts(text)).toEqual({ contains: [], mayContain: [] });
+  });
 });

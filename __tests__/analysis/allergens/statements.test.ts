@@ -30,7 +30,13 @@ describe('statements around a list', () => {
     ['Maíz, aceite. Puede contener soja. Contiene apio.', ['celery'], ['soy']],
     ['Maïs, huile. Allergènes : lait, œufs.', ['eggs', 'milk'], []],
     ['CONTAINS WHEAT SOY MILK', ['gluten', 'milk', 'soy'], []],
-    ['Rice, sugar. Contains: almond milk and soy.', ['nuts', 'soy'], []],
+    ['Rice, sugar. Contains: almond butter and soy.', ['nuts', 'soy'], []],
+    [
+      'Rice, sugar. Contains: almond milk and soy.',
+      ['milk', 'nuts', 'soy'],
+      [],
+    ],
+    ['Rice. May contain hazelnuts milk and egg.', [], ['eggs', 'milk', 'nuts']],
   ])('reads a declaration: %s', (text, contains, mayContain) => {
     expect(readAlerts(text)).toEqual({ contains, mayContain });
   });
@@ -164,4 +170,10 @@ describe('statements around a list', () => {
       expect(readAlerts(text)).toEqual({ contains, mayContain });
     },
   );
+
+  it('does not read the month of May as a precaution', () => {
+    expect(readAlerts('Best before May 2026 milk, sugar').contains).toEqual([
+      'milk',
+    ]);
+  });
 });

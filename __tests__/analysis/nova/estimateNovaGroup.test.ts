@@ -62,4 +62,12 @@ describe('NOVA estimate', () => {
   ])('does not estimate the processed food %s as green', text => {
     expect(analyzeText(text).nova?.group).toBe(3);
   });
+
+  it.each([
+    ['Leite integral. CONTÉM LACTOSE.', 1],
+    ['Leche entera. Contiene leche (caseína y lactosa).', 1],
+    ['Leite integral, lactose.', 4],
+  ])('counts lactose only when it is added: %s', (text, expected) => {
+    expect(analyzeText(text).nova?.group).toBe(expected);
+  });
 });

@@ -32,6 +32,10 @@ describe('parseIngredientList', () => {
     'Vollkornhaferflocken',
     'Peanuts, contains 1% or less of salt.',
     'Sunflower oil, vitamin E',
+    'ROCHA PEARS',
+    'Canadian honey',
+    'Leche desnatada, vitamina D (0,75 μg)',
+    'Açúcar mascavo. NÃO CONTÉM GLÚTEN.',
     'Sugar, cocoa butter / Sucre, beurre de cacao',
     'Qxz brrt NEW win a trip call 0800 now zz kkf plm wwq ytr. Wheat flour, sugar, palm oil, cocoa powder, salt',
   ])('recognises %s', text => {
@@ -43,6 +47,7 @@ describe('parseIngredientList', () => {
     'Contains milk.',
     'May contain nuts',
     'Gluten free',
+    'Apple cobbler',
     'Energy 200 kcal, fat 3 g, sugars 4 g, protein 2 g, salt 0.1 g',
     'Sugar, zzkqk, wrrpl, frnoo',
     'Sugar, cocoa, ...',

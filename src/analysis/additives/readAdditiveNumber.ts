@@ -19,8 +19,14 @@ function isCatalogued(code: string): boolean {
   return getAdditive(code).name !== null;
 }
 
-function endsItem(nextWord: Word | undefined): boolean {
-  return nextWord?.boundary !== 'none' || hasClass(nextWord, 'and');
+function endsItem(text: string, nextWord: Word | undefined): boolean {
+  return (
+    nextWord?.boundary !== 'none' ||
+    hasClass(nextWord, 'and') ||
+    // "E401-410-412"
+    (text[nextWord.token.start - 1] === '-' &&
+      isCatalogued(`E${nextWord.token.word}`))
+  );
 }
 
 /** Reads the number at `index` with its letter or subtype: "150d", "150 d", "450i". */
@@ -101,7 +107,7 @@ export function readAdditiveNumber(
       : { code, first: prefixIndex, last };
   }
   const isListed = isInClassScope || isInPrefixedSeries(words, index);
-  return isListed && endsItem(words[last + 1])
+  return isListed && endsItem(text, words[last + 1])
     ? { code, first: index, last }
     : null;
 }

@@ -6,13 +6,25 @@ const MAX_DECLARATION_LENGTH = 16;
 
 /**
  * An `allergen` exception also cancels the typical and possible forms of its
- * allergen, unless they continue past it: "hazelnut milk chocolate" has milk.
+ * allergen, unless they continue past it ("hazelnut milk chocolate") or have
+ * the same words, which marks an ambiguous phrase ("pomme noisette").
  */
 function cancelsMatch(exception: Candidate, match: Candidate): boolean {
   if (exception.value !== match.value) return false;
+  if (exception.category === match.category) return true;
+  const hasSameRange =
+    match.first === exception.first && match.last === exception.last;
   return (
-    exception.category === match.category ||
-    (exception.category === 'allergen' && match.last <= exception.last)
+    exception.category === 'allergen' &&
+    match.last <= exception.last &&
+    !hasSameRange
+  );
+}
+
+function canBeDeclared(word: Word): boolean {
+  return (
+    hasClass(word, 'allergen_name') ||
+    (hasClass(word, 'plant') && hasClass(word, 'alert'))
   );
 }
 
@@ -24,9 +36,8 @@ function joinsDeclaredAllergens(
 ): boolean {
   if (cueEnd === null || first - cueEnd > MAX_DECLARATION_LENGTH) return false;
   return (
-    words
-      .slice(first, last + 1)
-      .every(word => hasClass(word, 'allergen_name')) &&
+    hasClass(words[last], 'allergen_name') &&
+    words.slice(first, last).every(canBeDeclared) &&
     words
       .slice(cueEnd + 1, first + 1)
       .every(word => word.boundary !== 'sentence' && hasClass(word, 'alert'))

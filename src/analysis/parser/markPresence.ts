@@ -40,7 +40,8 @@ function getStatementType(
   { value, first }: TermMatch,
 ): string {
   if (value !== 'suitability') return value;
-  return words[first]?.boundary === 'sentence'
+  const boundary = words[first]?.boundary;
+  return boundary === 'sentence' || boundary === 'separator'
     ? 'negationBefore'
     : 'precaution';
 }

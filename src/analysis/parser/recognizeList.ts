@@ -94,13 +94,28 @@ function countWords(contentWords: readonly Word[]): WordCounts {
   return counts;
 }
 
+/** The cue of a statement, such as "does not contain", is no sign of prose. */
+function removeCueWords(
+  words: readonly Word[],
+  matches: readonly TermMatch[],
+): readonly Word[] {
+  const cueIndexes = new Set<number>();
+  matches.forEach(({ category, first, last }) => {
+    if (category !== 'statement') return;
+    for (let index = first; index <= last; index++) cueIndexes.add(index);
+  });
+  return cueIndexes.size === 0
+    ? words
+    : words.filter((_word, index) => !cueIndexes.has(index));
+}
+
 /** Whether `words` hold an ingredient list in a readable language. */
 export function isRecognisedList(
   words: readonly Word[],
   matches: readonly TermMatch[],
   languageHint?: string | null,
 ): boolean {
-  const contentWords = words.filter(isContentWord);
+  const contentWords = removeCueWords(words, matches).filter(isContentWord);
   const { knownCount, foreignCount, maxSegmentScore } =
     countWords(contentWords);
   const hasForeignWords =

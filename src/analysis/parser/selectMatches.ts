@@ -13,6 +13,24 @@ const EXCLUSIVE_GROUPS: Partial<Record<TermCategory, string>> = {
   statement: 'statement',
 };
 
+/**
+ * Whether `match` is a second name within `outer`, as in "carbonates de sodium
+ * et d'ammonium" and "nitrito y nitrato de sodio".
+ */
+function isCoordinated(
+  match: TermMatch,
+  outer: TermMatch,
+  words: readonly Word[],
+): boolean {
+  const startsItem =
+    match.first === outer.first ||
+    (match.first === outer.first + 2 &&
+      hasClass(words[match.first - 1], 'and'));
+  const endsItem =
+    match.last === outer.last || hasClass(words[match.last + 1], 'and');
+  return startsItem && endsItem;
+}
+
 function removeOverlaps(
   matches: readonly TermMatch[],
   words: readonly Word[],
@@ -25,12 +43,7 @@ function removeOverlaps(
     if (previous && match.first <= previous.last) {
       if (match.value === previous.value && match.last <= previous.last)
         return false;
-      // "Carbonates de sodium et d'ammonium" names two additives.
-      const sharesWords =
-        match.first === previous.first &&
-        (match.last === previous.last ||
-          hasClass(words[match.last + 1], 'and'));
-      if (exclusiveGroup) return sharesWords;
+      if (exclusiveGroup) return isCoordinated(match, previous, words);
     }
     previousByGroup[group] = match;
     return true;
