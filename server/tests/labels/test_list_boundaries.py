@@ -35,12 +35,21 @@ def test_finds_a_damaged_heading(heading):
         "CHEESE (MADE IN FRANCE), EGG.",
         "AVENA SIN GLUTEN, LECHE.",
         "Gluten-free oats.",
+        "palm oil. buttermilk, salt, please visit our website for more information.",
+        "Haselnüsse aus kontrolliert biologischem Anbau.",
+        "agua, sorbato de Contenido energético 120 kcal potasio, pectina, leche, lactasa, fresa.",
         "agua, sucralosa (7 mg/100 g), benzoato de sodio 10 mg, leche.",
         "milk, cultures (L. bulgaricus, S. thermophilus), Yellow No. 5.",
     ],
 )
 def test_does_not_end_a_list_early(ingredients):
     assert extract_from_page(f"Ingredients: {ingredients}") == ingredients
+
+
+def test_keeps_a_last_row_that_has_no_ingredient_word():
+    page = "Ingrédients : semoule de blé dur\nde qualité supérieure."
+
+    assert extract_from_page(page) == "semoule de blé dur de qualité supérieure."
 
 
 def test_finds_a_list_without_a_heading():

@@ -15,6 +15,7 @@ STATEMENTS = [
     "NTIENE LECHE Y SOYA.",
     "ELABORADO EN EQUIPO QUE TAMBIÉN PROCESA NUEZ.",
     "Fabriqué dans un atelier qui utilise du lait.",
+    "Ne convient pas aux personnes allergiques au lait.",
     "Traces éventuelles de céleri.",
     "Kann Erdnüsse und Sesam enthalten.",
     "Può contenere senape.",
@@ -42,6 +43,12 @@ def test_keeps_a_statement_that_follows_advice_without_a_full_stop():
     page = "Ingredients: rice. Store in a dry place May contain egg."
 
     assert extract_from_page(page) == "rice. May contain egg."
+
+
+def test_keeps_a_statement_in_brackets_outside_the_list():
+    page = "Dark chocolate (may contain milk)\nIngredients: cocoa mass, sugar."
+
+    assert "may contain milk" in extract_from_page(page)
 
 
 def test_keeps_the_items_after_a_misread_comma():

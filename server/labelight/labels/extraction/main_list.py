@@ -54,7 +54,7 @@ def find_cropped_list(blocks: list[list[Sentence]], aspect_ratio: float) -> Pass
 def _has_list_evidence(passage: Passage, photo_text_length: int) -> bool:
     if passage.heading:
         letters = count_letters(passage.text)
-        return letters.ingredient + letters.unknown > letters.prose
+        return letters.ingredient > 0 or letters.unknown > letters.prose
     item_count = len(SEPARATOR_PATTERN.split(passage.text))
     is_crop = len(passage.text) >= MIN_CROP_TEXT_SHARE * photo_text_length
     has_short_items = len(passage.text.split()) <= MAX_WORDS_PER_ITEM * item_count

@@ -34,6 +34,8 @@ def split_paragraphs(block: list[TextLine]) -> list[str]:
 
 
 def _is_last_row(row: TextLine, next_row: TextLine, column_width: float) -> bool:
+    if next_row.text[0].islower() and not row.text.endswith("."):
+        return False
     min_height, max_height = sorted((row.curve.height, next_row.curve.height))
     next_word_width = next_row.curve.width * len(next_row.text.split()[0]) / len(next_row.text)
     prose_increase = count_letters(next_row.text).prose_share - count_letters(row.text).prose_share

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, replace
 from enum import Enum, auto
 from functools import cached_property
-from itertools import pairwise
+from itertools import accumulate, pairwise
 
 from labelight.labels.extraction.cues import CueType, match_cue
 from labelight.labels.extraction.sentences import (
@@ -65,10 +65,17 @@ def find_passages(sentences: list[Sentence]) -> list[Passage]:
     return passages
 
 
-def find_trailing_statement(passage: Passage) -> Passage | None:
-    """Return the statement that a list runs into when the full stop between them is missing."""
+def find_trailing_statement(passage: Passage, languages: set[str]) -> Passage | None:
+    """Return the statement that a list runs into when the full stop between them is missing.
+
+    Unless the list is in one of `languages`, a phrase in brackets only translates an ingredient.
+    """
     text = passage.text
-    starts = [cue.start for cue in find_statement_cues(text) if not is_bracketed(text, cue.start)]
+    starts = [
+        cue.start
+        for cue in find_statement_cues(text)
+        if passage.languages & languages or not is_bracketed(text, cue.start)
+    ]
     return Passage(text[min(starts) :], PassageType.STATEMENT) if starts else None
 
 
@@ -122,7 +129,8 @@ def _get_passage_type(sentence: Sentence) -> PassageType | None:
 def _is_content(sentence: Sentence) -> bool:
     """Return False for a heading, and for text of a neighbouring column within a passage."""
     if sentence.type is SentenceType.OTHER_SUBJECT:
-        return _is_list(sentence.text, min_share=MIN_CERTAIN_SHARE)
+        # The list can resume after the other column's words.
+        return _is_list(sentence.text.partition(", ")[2])
     return sentence.type is not SentenceType.HEADING
 
 
@@ -169,21 +177,22 @@ def _score_continuation(previous: Sentence, sentence: Sentence) -> float:
     if not _is_content(sentence):
         return -INTERRUPTION_COST
     text = sentence.text
-    letters = count_letters(text)
-    score = (
-        letters.ingredient
-        - PROSE_LETTER_COST * letters.prose
-        - UNKNOWN_LETTER_COST * letters.unknown
-    )
+    # The sentence can start with the last items and go on with another subject.
+    score = max(accumulate(map(_score_words, text.split(", "))))
     if _is_introduction(previous):
         return max(score, 1)
-    if sentence.type is SentenceType.OTHER_SUBJECT:
-        return score - INTERRUPTION_COST
     if not previous.text.endswith("."):
         return score + COMPLETION_BONUS * text.endswith(".")
+    if sentence.type is SentenceType.OTHER_SUBJECT:
+        return score - INTERRUPTION_COST
     # A title or a table cell can consist of ingredient words, but it has no punctuation.
     is_unpunctuated = sentence.starts_paragraph and not text.endswith(".") and "," not in text
     return -INTERRUPTION_COST if is_unpunctuated else score
+
+
+def _score_words(text: str) -> float:
+    ingredient, prose, unknown = count_letters(text)
+    return ingredient - PROSE_LETTER_COST * prose - UNKNOWN_LETTER_COST * unknown
 
 
 def _is_introduction(sentence: Sentence) -> bool:

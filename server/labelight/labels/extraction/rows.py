@@ -1,6 +1,7 @@
 """Joins the parts of a printed row, without joining across columns."""
 
 from labelight.labels.extraction.cues import CueType, match_cue
+from labelight.labels.extraction.sentences import is_nutrition_text
 from labelight.labels.geometry import (
     TextCurve,
     TextLine,
@@ -49,7 +50,8 @@ def _find_right_neighbour(row: TextLine, rows: list[TextLine]) -> TextLine | Non
 
 def _is_same_row(left: TextLine, right: TextLine, rows: list[TextLine]) -> bool:
     min_height, height = sorted((left.curve.height, right.curve.height))
-    if height > MAX_HEIGHT_RATIO * min_height or match_cue(CueType.SECTION, right.text):
+    is_other_subject = match_cue(CueType.SECTION, right.text) or is_nutrition_text(right.text)
+    if is_other_subject or height > MAX_HEIGHT_RATIO * min_height:
         return False
     gap = (right.curve.left - left.curve.right) / height
     if gap < MIN_GUTTER_WIDTH:

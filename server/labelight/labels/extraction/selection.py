@@ -12,10 +12,7 @@ from labelight.labels.extraction.passages import (
     is_long_list,
 )
 from labelight.labels.extraction.rows import join_rows
-from labelight.labels.extraction.sentences import (
-    find_statement_cues,
-    split_sentences,
-)
+from labelight.labels.extraction.sentences import find_statement_cues, split_sentences
 from labelight.labels.geometry import TextLine
 
 
@@ -35,8 +32,12 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     if main_list is None:
         return ""
     selected = _select_lists(lists, main_list)
-    rejected = [passage for passage in lists if passage not in selected]
-    statements += filter(None, map(find_trailing_statement, rejected))
+    statements += [
+        statement
+        for passage in lists
+        if passage not in selected
+        and (statement := find_trailing_statement(passage, main_list.languages))
+    ]
     selected += _select_statements(statements, main_list.languages)
     return _join_texts(list(dict.fromkeys(passage.text for passage in selected)))
 

@@ -12,6 +12,7 @@ from labelight.labels.extraction.headings import find_headings
 SENTENCE_END_PATTERN = re.compile(r"""(?<![ .][A-Za-z])\.["”]?\s*(?=[^\d\s,;:.)\]])""")
 BRACKETS_PATTERN = re.compile(r"[(\[][^()\[\].]*[)\]]")
 AMOUNT_PATTERN = re.compile(r"[^\d,;(]{0,20}\d[\d.,]*\s*(m?g|kcal|kj)\b", re.IGNORECASE)
+MIN_NUTRITION_SHARE = 0.45
 
 
 class SentenceType(Enum):
@@ -61,10 +62,14 @@ def find_statement_cues(text: str, *cue_types: CueType) -> list[range]:
 
 
 def is_nutrition_text(text: str) -> bool:
-    nutrients = find_cues(CueType.NUTRIENT, text)
-    amount_count = sum(bool(AMOUNT_PATTERN.match(text, nutrient.stop)) for nutrient in nutrients)
-    # Some lists state a few amounts, but far fewer than they have items.
-    return amount_count > text.count(", ") / 4
+    """Return whether `text` consists mostly of nutrients with their amounts."""
+    indexes = {
+        index
+        for nutrient in find_cues(CueType.NUTRIENT, text)
+        if (amount := AMOUNT_PATTERN.match(text, nutrient.stop))
+        for index in range(nutrient.start, amount.end())
+    }
+    return len(indexes) > MIN_NUTRITION_SHARE * len(text)
 
 
 def is_bracketed(text: str, index: int) -> bool:

@@ -21,6 +21,7 @@ MIN_CONFIDENCE = 0.45
 RETRY_CONFIDENCE = 0.92
 UNKNOWN_WORD_RETRY_CONFIDENCE = 0.98
 MIN_RETRY_LETTER_COUNT = 4
+MAX_RETRY_PROSE_SHARE = 0.35
 # In strip columns.
 RETRY_CHARACTER_PITCH = 21
 RETRY_HEIGHT_FACTOR = 0.85
@@ -49,7 +50,7 @@ class TextRecognizer:
     def _recognize_line(self, image: MatLike, curve: TextCurve, columns: FloatArray) -> str:
         """Read a line, and read it again with other proportions if the result is uncertain."""
         best = self.transcribe_strip(extract_strip(image, curve, columns))
-        if _is_uncertain(best):
+        if _needs_retry(best):
             character_xs = np.quantile(columns, best.character_positions)
             columns = get_equalized_columns(curve, character_xs, RETRY_CHARACTER_PITCH)
             resized_curve = replace(curve, height=curve.height * RETRY_HEIGHT_FACTOR)
@@ -58,7 +59,10 @@ class TextRecognizer:
         return best.text if best.confidence > MIN_CONFIDENCE else ""
 
 
-def _is_uncertain(transcription: Transcription) -> bool:
+def _needs_retry(transcription: Transcription) -> bool:
+    """Numbers and prose are not worth a second reading, since the response leaves them out."""
     letters = count_letters(transcription.text)
+    if sum(letters) < MIN_RETRY_LETTER_COUNT or letters.prose_share > MAX_RETRY_PROSE_SHARE:
+        return False
     threshold = UNKNOWN_WORD_RETRY_CONFIDENCE if letters.unknown else RETRY_CONFIDENCE
-    return transcription.confidence < threshold and sum(letters) >= MIN_RETRY_LETTER_COUNT
+    return transcription.confidence < threshold
