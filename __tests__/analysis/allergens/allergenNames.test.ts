@@ -135,6 +135,8 @@ describe('allergen names', () => {
     ['Épinards, chèvre, sel.', ['milk']],
     ['Açúcar, paçoca, sal.', ['peanuts']],
     ['Olio, colatura, aglio.', ['fish']],
+    ['Patate, bitto, pizzoccheri.', ['gluten', 'milk']],
+    ['Ventresca, aceite de oliva.', ['fish']],
   ])('reads the name of a cheese or dish: %s', (text, expected) => {
     expect(readAlerts(text).contains).toEqual(expected);
   });

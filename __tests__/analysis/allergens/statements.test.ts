@@ -176,4 +176,15 @@ describe('statements around a list', () => {
       'milk',
     ]);
   });
+
+  it.each([
+    'Raisins. Nuts and sesame are also handled in our factory.',
+    'Reis. Wir verarbeiten auch Nüsse und Sesam.',
+    "Riso. Confezionato in un'azienda che utilizza mandorle e sesamo.",
+  ])('reads a statement about the premises as a precaution: %s', text => {
+    expect(readAlerts(text)).toEqual({
+      contains: [],
+      mayContain: ['nuts', 'sesame'],
+    });
+  });
 });

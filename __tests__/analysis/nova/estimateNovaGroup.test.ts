@@ -63,6 +63,13 @@ describe('NOVA estimate', () => {
     expect(analyzeText(text).nova?.group).toBe(3);
   });
 
+  it.each(['Dates, pea protein.', 'Ceci, proteine isolate di riso.'])(
+    'counts the extracted protein in %s as ultra-processed',
+    text => {
+      expect(analyzeText(text).nova?.group).toBe(4);
+    },
+  );
+
   it.each([
     ['Leite integral. CONTÉM LACTOSE.', 1],
     ['Leche entera. Contiene leche (caseína y lactosa).', 1],
