@@ -102,7 +102,7 @@ export const SCAN_TOURS: Tour[] = [
       await inspectState('additive', t('additives.finding'));
       await pressButton(page, t('common.close'));
       await pressButton(page, t('product.enlargePhoto'));
-      await inspectState('photo', t('disclaimer.short'));
+      await inspectState('photo', 'Nutella');
     },
   },
   {

@@ -1,7 +1,6 @@
 """The development entry point of the API: `uvicorn dev.main:app`."""
 
 import email_validator
-from fastapi.middleware.cors import CORSMiddleware
 
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.settings import DevelopmentSettings
@@ -16,13 +15,4 @@ app = create_app(
     load_settings(DevelopmentSettings),
     ocr_engine=PpOcrEngine(),
     receipt_verifier=FakeReceiptVerifier(),
-)
-
-# The browser preview has another origin than the API. Phones need no CORS.
-app.add_middleware(
-    CORSMiddleware,
-    allow_origin_regex=r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?",
-    allow_methods=["*"],
-    allow_headers=["*"],
-    expose_headers=["Retry-After"],
 )
