@@ -76,7 +76,9 @@ export default function ComparisonTable({
           {basis}
         </AppText>
         {product.source === 'ai_label' && (
-          <Tag tone="info" icon="sparkles" label={t('product.aiEstimate')} />
+          <View>
+            <Tag tone="info" icon="sparkles" label={t('product.aiEstimate')} />
+          </View>
         )}
       </Touchable>
     );
