@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import execa from 'execa';
 import killProcessTree from 'tree-kill';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 const STARTUP_TIMEOUT_MS = 120_000;
 const SHUTDOWN_TIMEOUT_MS = 5_000;

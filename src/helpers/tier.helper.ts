@@ -17,7 +17,7 @@ export const FREE_TIER: Tier = {
   hasLabelAnalysis: false,
 };
 
-export const PREMIUM_TIER: Tier = {
+const PREMIUM_TIER: Tier = {
   dailyScanLimit: Infinity,
   visibleHistoryLimit: Infinity,
   hasPersonalAlerts: true,

@@ -6,7 +6,7 @@ import { createBoundedCache, type BoundedCache } from './boundedCache';
 
 export const CACHE_TTL_MS = millisecondsInWeek;
 export const MAX_CACHED_PRODUCTS = 3000;
-export const MAX_CACHED_CATEGORIES = 30;
+const MAX_CACHED_CATEGORIES = 30;
 const PRODUCT_BUCKET_COUNT = 100;
 
 const categoryPageSchema = z.object({

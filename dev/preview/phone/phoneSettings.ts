@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-export const PHONE_SETTINGS_KEY = 'phoneSettings';
+const PHONE_SETTINGS_KEY = 'phoneSettings';
 
-export const phoneSettingsSchema = z.object({
+const phoneSettingsSchema = z.object({
   /** Scopes this phone's faults and request log on the product server. */
   clientId: z.string().default(() => Math.random().toString(36).slice(2)),
   /** `prompt_grants` and `prompt_denies`: the user has not been asked yet. */
