@@ -43,6 +43,8 @@ export interface LexiconEntry {
   classMask: number;
   /** What a pattern can call the word: itself, its base form and its `@classes`. */
   keys: string[];
+  /** The children of the main trie's root for `keys`; `null` when not precomputed. */
+  startNodes: TrieNode[] | null;
 }
 
 export interface TermMeaning {
@@ -51,4 +53,10 @@ export interface TermMeaning {
   languageBit: number;
   isException: boolean;
   isHomograph: boolean;
+}
+
+/** An edge is a word, an `@class`, the wildcard `*` or a bracket. */
+export interface TrieNode {
+  children: Map<string, TrieNode> | null;
+  meanings: TermMeaning[] | null;
 }

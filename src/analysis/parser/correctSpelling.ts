@@ -72,6 +72,8 @@ function restoreNarrowLetter(
 
 /** One inserted, deleted or replaced letter, or two adjacent letters swapped. */
 function isOneEditApart(left: string, right: string): boolean {
+  if (left.length > right.length + 1 || right.length > left.length + 1)
+    return false;
   let index = 0;
   while (index < left.length && left[index] === right[index]) index++;
   if (left.length < right.length) return right.endsWith(left.slice(index));
@@ -95,13 +97,17 @@ function findSimilarEntry(
   text: string,
   languageMask: number,
 ): LexiconEntry | undefined {
-  return candidates?.find(
-    entry =>
+  if (!candidates) return undefined;
+  for (let index = 0; index < candidates.length; index++) {
+    const entry = candidates[index] as LexiconEntry;
+    if (
       entry.languageMask & languageMask &&
-      Math.abs(entry.word.length - text.length) <= 1 &&
       isOneEditApart(entry.word, text) &&
-      isEditTarget(entry),
-  );
+      isEditTarget(entry)
+    )
+      return entry;
+  }
+  return undefined;
 }
 
 /** The word of a language in `languageMask` that the unknown word `text` is a misreading of. */

@@ -3,6 +3,7 @@ import { foldText } from '../../helpers/text.helper';
 const NON_ASCII = /[\u0080-\uffff]/g;
 const LIGATURE = /[ßœæ]/g;
 const LIGATURE_LETTERS: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae' };
+const LIGATURES = Object.keys(LIGATURE_LETTERS);
 
 const foldedCharacters: Record<string, string> = {};
 
@@ -17,9 +18,7 @@ export function foldCharacters(text: string): string {
 }
 
 export function hasLigatures(foldedText: string): boolean {
-  return Object.keys(LIGATURE_LETTERS).some(ligature =>
-    foldedText.includes(ligature),
-  );
+  return LIGATURES.some(ligature => foldedText.includes(ligature));
 }
 
 export function expandLigatures(foldedText: string): string {

@@ -3,8 +3,9 @@ import type {
   TermMatch,
   Word,
 } from '../../types/ingredientList.type';
-import type { TermMeaning } from '../../types/term.type';
-import type { TrieNode } from '../terms/termTrie';
+import type { ProductKind } from '../../types/product.type';
+import type { TermMeaning, TrieNode } from '../../types/term.type';
+import type { TermIndex } from '../terms/termIndex';
 
 export interface Candidate extends TermMatch {
   meaning: TermMeaning;
@@ -33,8 +34,9 @@ function insertCandidate(candidates: Candidate[], candidate: Candidate): void {
 
 /** Every occurrence of a pattern in `words`: by trie, by first word, then longest first. */
 export function matchTerms(
-  tries: readonly TrieNode[],
+  { trie, cosmeticTrie }: TermIndex,
   words: readonly Word[],
+  kind: ProductKind,
 ): Candidate[] {
   const candidates: Candidate[] = [];
 
@@ -63,16 +65,16 @@ export function matchTerms(
     const symbol = BOUNDARY_SYMBOLS[nextWord.boundary];
     const symbolNode = symbol ? children.get(symbol) : undefined;
     if (symbolNode?.meanings) addCandidates(symbolNode.meanings, first, last);
-    if (symbolNode?.children)
-      followEdges(symbolNode.children, nextWord, first, last + 1);
+    if (symbolNode) followEdges(symbolNode.children, nextWord, first, last + 1);
   }
 
   function followEdges(
-    edges: Map<string, TrieNode>,
+    edges: TrieNode['children'],
     word: Word,
     first: number,
     index: number,
   ): void {
+    if (!edges) return;
     const keys = word.entry ? word.entry.keys : UNKNOWN_KEYS;
     for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
       const node = edges.get(keys[keyIndex] as string);
@@ -82,9 +84,15 @@ export function matchTerms(
     if (wildcardNode) visitNode(wildcardNode, first, index);
   }
 
-  tries.forEach(({ children }) => {
-    if (children)
-      words.forEach((word, index) => followEdges(children, word, index, index));
+  words.forEach((word, index) => {
+    const nodes = word.entry?.startNodes;
+    if (!nodes) return followEdges(trie.children, word, index, index);
+    for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++)
+      visitNode(nodes[nodeIndex] as TrieNode, index, index);
   });
+  if (kind === 'cosmetic')
+    words.forEach((word, index) =>
+      followEdges(cosmeticTrie.children, word, index, index),
+    );
   return candidates;
 }

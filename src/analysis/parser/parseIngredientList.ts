@@ -24,7 +24,7 @@ export interface ParseOptions {
   kind?: ProductKind;
   /** ISO 639-1 code. It breaks ties between languages, and an unreadable one makes recognition stricter. */
   languageHint?: string | null;
-  /** A name has brand words that resemble terms ("Choco", "Bar"), so its words are not repaired. */
+  /** A name has brand words that resemble terms ("Choco", "Bar"), so its words are not repaired. It is never a recognised list. */
   isName?: boolean;
 }
 
@@ -62,10 +62,10 @@ function getStatus(
   text: string,
   words: readonly Word[],
   matches: readonly TermMatch[],
-  languageHint: ParseOptions['languageHint'],
+  { languageHint, isName }: ParseOptions,
 ): IngredientListStatus {
   if (text === '') return 'missing';
-  if (isTruncated(text, words, matches)) return 'unrecognised';
+  if (isName || isTruncated(text, words, matches)) return 'unrecognised';
   return isRecognisedList(words, matches, languageHint)
     ? 'recognised'
     : 'unrecognised';
@@ -76,15 +76,15 @@ export function parseIngredientList(
   rawText: string,
   options: ParseOptions = {},
 ): ParsedList {
-  const { lexicon, trie, cosmeticTrie } = getTermIndex();
+  const termIndex = getTermIndex();
+  const { lexicon } = termIndex;
   const { languageHint, isName = false } = options;
   const text = cleanText(rawText.slice(0, MAX_INGREDIENTS_LENGTH));
   const foldedText = foldCharacters(text);
   const literalWords = readWords(lexicon, foldedText);
   const words = isName ? literalWords : repairWords(lexicon, literalWords);
   const kind = options.kind ?? (isInciList(words) ? 'cosmetic' : 'food');
-  const tries = kind === 'cosmetic' ? [trie, cosmeticTrie] : [trie];
-  const matches = selectMatches(matchTerms(tries, words), {
+  const matches = selectMatches(matchTerms(termIndex, words, kind), {
     words,
     kind,
     languageHint,
@@ -104,7 +104,7 @@ export function parseIngredientList(
     status:
       rawText.length > MAX_INGREDIENTS_LENGTH
         ? 'too_long'
-        : getStatus(text, words, matches, languageHint),
+        : getStatus(text, words, matches, options),
     kind,
     words,
     matches,

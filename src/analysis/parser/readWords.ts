@@ -79,16 +79,13 @@ function resolveUnknownWords(
   findParts: (text: string, index: number) => Parts | null,
 ): Word[] {
   if (words.every(word => word.entry)) return words;
-  const resolvedWords: Word[] = [];
-  words.forEach((word, index) => {
+  return words.flatMap((word, index) => {
     const parts =
       !word.entry &&
       word.token.word.length >= MIN_REPAIRED_LENGTH &&
       findParts(word.token.word, index);
-    if (parts) resolvedWords.push(...createPartWords(word, parts, isRepaired));
-    else resolvedWords.push(word);
+    return parts ? createPartWords(word, parts, isRepaired) : word;
   });
-  return resolvedWords;
 }
 
 function repairWord(

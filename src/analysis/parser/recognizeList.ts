@@ -95,18 +95,15 @@ function countWords(contentWords: readonly Word[]): WordCounts {
 }
 
 /** The cue of a statement, such as "does not contain", is no sign of prose. */
-function removeCueWords(
+function selectContentWords(
   words: readonly Word[],
   matches: readonly TermMatch[],
-): readonly Word[] {
-  const cueIndexes = new Set<number>();
+): Word[] {
+  const cueFlags = new Uint8Array(words.length);
   matches.forEach(({ category, first, last }) => {
-    if (category !== 'statement') return;
-    for (let index = first; index <= last; index++) cueIndexes.add(index);
+    if (category === 'statement') cueFlags.fill(1, first, last + 1);
   });
-  return cueIndexes.size === 0
-    ? words
-    : words.filter((_word, index) => !cueIndexes.has(index));
+  return words.filter((word, index) => !cueFlags[index] && isContentWord(word));
 }
 
 /** Whether `words` hold an ingredient list in a readable language. */
@@ -115,7 +112,7 @@ export function isRecognisedList(
   matches: readonly TermMatch[],
   languageHint?: string | null,
 ): boolean {
-  const contentWords = removeCueWords(words, matches).filter(isContentWord);
+  const contentWords = selectContentWords(words, matches);
   const { knownCount, foreignCount, maxSegmentScore } =
     countWords(contentWords);
   const hasForeignWords =

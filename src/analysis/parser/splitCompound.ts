@@ -1,6 +1,11 @@
 import type { LexiconEntry } from '../../types/term.type';
 import { COMPOUND_LANGUAGE_MASK } from '../terms/languages';
-import { AFFIX_LENGTH, findEntry, type Lexicon } from '../terms/lexicon';
+import {
+  AFFIX_LENGTH,
+  findEntry,
+  findLeadingEntries,
+  type Lexicon,
+} from '../terms/lexicon';
 import { CLASS_BITS } from '../terms/wordClasses';
 
 const MIN_COMPOUND_LENGTH = 5;
@@ -29,10 +34,7 @@ function findLeadingParts(
   text: string,
   languageMask: number,
 ): LexiconEntry[] {
-  const candidates = lexicon.byPrefix.get(text.slice(0, AFFIX_LENGTH)) ?? [];
-  const parts = candidates.filter(
-    entry => entry.languageMask & languageMask && text.startsWith(entry.word),
-  );
+  const parts = findLeadingEntries(lexicon, text, 0, languageMask);
   for (let length = AFFIX_LENGTH - 1; length > 0; length--) {
     const entry = lexicon.entries.get(text.slice(0, length));
     if (canBePart(entry, languageMask)) parts.push(entry);
@@ -82,7 +84,9 @@ function splitText(
   languageMask: number,
   partCount: number,
 ): LexiconEntry[] | null {
-  for (const part of findLeadingParts(lexicon, text, languageMask)) {
+  const leadingParts = findLeadingParts(lexicon, text, languageMask);
+  for (let index = 0; index < leadingParts.length; index++) {
+    const part = leadingParts[index] as LexiconEntry;
     const sharedMask = part.languageMask & languageMask;
     const remainder = text.slice(part.word.length);
     const parts =
@@ -123,16 +127,11 @@ function findEmbeddedWord(
   index: number,
   languageMask: number,
 ): LexiconEntry | undefined {
-  return lexicon.byPrefix
-    .get(text.slice(index, index + AFFIX_LENGTH))
-    ?.find(entry => {
-      const sharedMask = entry.languageMask & languageMask;
-      return (
-        sharedMask &&
-        entry.word.length >= getMinEmbeddedLength(sharedMask) &&
-        text.startsWith(entry.word, index)
-      );
-    });
+  return findLeadingEntries(lexicon, text, index, languageMask).find(
+    entry =>
+      entry.word.length >=
+      getMinEmbeddedLength(entry.languageMask & languageMask),
+  );
 }
 
 /** The known words inside `text`, with `null` for each run of other letters. */

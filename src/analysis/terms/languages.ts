@@ -33,17 +33,21 @@ export function getLanguageBit(code: string | null | undefined): number {
 
 /** The mask of the languages that list the most of `words`; several on a tie. */
 export function detectLanguageMask(words: readonly Word[]): number {
-  const masks = words.map(({ entry }) => entry?.languageMask ?? 0);
-  const presentMask = masks.reduce((union, mask) => union | mask, 0);
+  const counts = new Uint16Array(LANGUAGE_TERMS.length);
   let bestMask = ANY_LANGUAGE_MASK;
   let bestCount = 0;
-  for (let bit = 1; bit <= presentMask; bit <<= 1) {
-    if (!(presentMask & bit)) continue;
-    let count = 0;
-    for (const mask of masks) if (mask & bit) count++;
-    if (count < bestCount) continue;
-    bestMask = count === bestCount ? bestMask | bit : bit;
-    bestCount = count;
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+    const { entry } = words[wordIndex] as Word;
+    // Each iteration reads and clears the lowest set bit.
+    for (let mask = entry ? entry.languageMask : 0; mask; mask &= mask - 1) {
+      const bit = mask & -mask;
+      const index = 31 - Math.clz32(bit);
+      const count = (counts[index] ?? 0) + 1;
+      counts[index] = count;
+      if (count < bestCount) continue;
+      bestMask = count === bestCount ? bestMask | bit : bit;
+      bestCount = count;
+    }
   }
   return bestMask;
 }

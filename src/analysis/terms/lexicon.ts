@@ -12,6 +12,7 @@ const NUMERAL_ENTRY: LexiconEntry = {
   languageMask: 0,
   classMask: CLASS_BITS.numeral,
   keys: ['@numeral'],
+  startNodes: null,
 };
 
 interface Ending {
@@ -71,7 +72,13 @@ export function addEnding(lexicon: Lexicon, ending: Ending): void {
 }
 
 function createEntry(lexicon: Lexicon, word: string): LexiconEntry {
-  const entry = { word, languageMask: 0, classMask: 0, keys: [word] };
+  const entry = {
+    word,
+    languageMask: 0,
+    classMask: 0,
+    keys: [word],
+    startNodes: null,
+  };
   lexicon.entries.set(word, entry);
   if (isNumeric(word)) inheritEntry(entry, NUMERAL_ENTRY);
   appendValue(lexicon.byPrefix, word.slice(0, AFFIX_LENGTH), entry);
@@ -153,4 +160,30 @@ export function findEntry(
   return isNumeric(word)
     ? NUMERAL_ENTRY
     : findBaseEntry(lexicon, word, languageMask);
+}
+
+/** The entries of `AFFIX_LENGTH` or more letters that `text` has at `start`, longest first. */
+export function findLeadingEntries(
+  lexicon: Lexicon,
+  text: string,
+  start: number,
+  languageMask: number,
+): LexiconEntry[] {
+  const entries: LexiconEntry[] = [];
+  const candidates = lexicon.byPrefix.get(
+    text.slice(start, start + AFFIX_LENGTH),
+  );
+  if (!candidates) return entries;
+  const maxLength = text.length - start;
+  // On Hermes, an indexed loop is faster than `filter` with a callback.
+  for (let index = 0; index < candidates.length; index++) {
+    const entry = candidates[index] as LexiconEntry;
+    if (
+      entry.languageMask & languageMask &&
+      entry.word.length <= maxLength &&
+      text.startsWith(entry.word, start)
+    )
+      entries.push(entry);
+  }
+  return entries;
 }

@@ -5,6 +5,7 @@ import type {
   TermCategory,
   TermLines,
   TermMeaning,
+  TrieNode,
 } from '../../types/term.type';
 import { expandLigatures } from '../parser/foldCharacters';
 import { getLanguageBit } from './languages';
@@ -16,12 +17,7 @@ import {
   createLexicon,
   type Lexicon,
 } from './lexicon';
-import {
-  createTrieNode,
-  insertPattern,
-  parsePattern,
-  type TrieNode,
-} from './termTrie';
+import { createTrieNode, insertPattern, parsePattern } from './termTrie';
 import { CLASS_BITS, type WordClass } from './wordClasses';
 
 export interface TermIndex {
@@ -129,6 +125,11 @@ function buildTermIndex(): TermIndex {
     addTermTable(index, language, 'exceptions');
   }
   completeLexicon(index.lexicon);
+  index.lexicon.entries.forEach(entry => {
+    entry.startNodes = entry.keys.flatMap(
+      key => index.trie.children?.get(key) ?? [],
+    );
+  });
   return index;
 }
 

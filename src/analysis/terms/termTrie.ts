@@ -1,10 +1,4 @@
-import type { TermMeaning } from '../../types/term.type';
-
-/** An edge is a word, an `@class`, the wildcard `*` or a bracket. */
-export interface TrieNode {
-  children: Map<string, TrieNode> | null;
-  meanings: TermMeaning[] | null;
-}
+import type { TermMeaning, TrieNode } from '../../types/term.type';
 
 export interface PatternElement {
   alternatives: string[];
