@@ -34,6 +34,7 @@ describe('findCosmeticFlags', () => {
     ['parabens', 'Sodium Ethylparaben'],
     ['parabens', 'Isobutyl Paraben'],
     ['parabens', 'Benzylparaben'],
+    ['parabens', 'Parahidroxibenzoato de etilo'],
     ['silicones', 'Cetyl PEG/PPG-10/1 Dimethicone'],
     ['silicones', 'Acrylates/Dimethicone Copolymer'],
     ['silicones', 'Polysilicone-11'],

@@ -34,6 +34,7 @@ describe('compounds and damaged text', () => {
     ['Semoule de _blé_dur, eau.', ['gluten']],
     ['Azúcar, ce bada, matequilla.', ['gluten', 'milk']],
     ['Sugar, mlk powder, eqq white, almods.', ['eggs', 'milk', 'nuts']],
+    ['Sugar, salt, lecithin of s0ja.', ['soy']],
     ['Cocoa\nButter\nSugar', ['milk']],
   ])('repairs broken, joined and misread words: %s', (text, expected) => {
     expect(readAlerts(text).contains).toEqual(expected);

@@ -1,4 +1,5 @@
 import type { LexiconEntry } from '../../types/term.type';
+import { READABLE_LANGUAGE_MASK } from '../terms/languages';
 import { AFFIX_LENGTH, findEntry, type Lexicon } from '../terms/lexicon';
 import { CLASS_BITS } from '../terms/wordClasses';
 
@@ -24,6 +25,7 @@ const CONFUSIONS: Record<string, string[]> = {
 };
 const MISREADINGS = Object.keys(CONFUSIONS);
 const NARROW_LETTERS = ['i', 'l'];
+const DIGIT = /\d/;
 
 function undoConfusion(
   lexicon: Lexicon,
@@ -110,7 +112,7 @@ function findSimilarEntry(
   return undefined;
 }
 
-/** The word of a language in `languageMask` that the unknown word `text` is a misreading of. */
+/** The word that the unknown word `text` is a misreading of. `languageMask` is that of its context. */
 export function correctSpelling(
   lexicon: Lexicon,
   text: string,
@@ -118,7 +120,12 @@ export function correctSpelling(
 ): LexiconEntry | null {
   if (text.length < MIN_CONFUSION_LENGTH || text.length > MAX_WORD_LENGTH)
     return null;
-  const entry = undoConfusion(lexicon, text, languageMask);
+  // A word with a digit is certainly damaged, so it can be a loanword too.
+  const entry =
+    undoConfusion(lexicon, text, languageMask) ??
+    (DIGIT.test(text)
+      ? undoConfusion(lexicon, text, READABLE_LANGUAGE_MASK)
+      : null);
   if (entry) return entry;
   if (text.length < MIN_EDIT_LENGTH)
     return restoreNarrowLetter(lexicon, text, languageMask);
