@@ -56,6 +56,20 @@ export function buildHistory(entryCount: number): HistoryEntry[] {
   );
 }
 
+/** Builds the result for an unnamed food that no database has. */
+export function buildLabelResult(
+  barcode: string,
+  ingredientsText: string,
+): LabelResult {
+  return {
+    barcode,
+    ingredientsText,
+    kind: 'food',
+    name: null,
+    hasDatabaseRecord: false,
+  };
+}
+
 async function saveAlertSettings(
   profile: ProfileService,
   memberId: string,

@@ -27,6 +27,22 @@ describe('evaluateProduct', () => {
     ]);
   });
 
+  it.each([
+    ['4006381333931', ['vegan']],
+    ['2006050040957', []],
+  ])(
+    'lists compatible diets except for a store-internal code: %s',
+    (barcode, expectedDiets) => {
+      const rice = buildProduct({
+        barcode,
+        ingredientsText: 'Rice, water, salt',
+      });
+      expect(evaluateProduct(rice, [member], PREMIUM).compatibleDiets).toEqual(
+        expectedDiets,
+      );
+    },
+  );
+
   it('keeps allergen alerts and pauses the others without Premium', () => {
     const { conflicts, notes } = evaluateProduct(spread, [member], FREE);
 

@@ -105,3 +105,10 @@ it('allows a candidate without a list when nobody has allergens', () => {
     selectBarcodes([buildFood('unlisted', { ingredientsText: null })]),
   ).toEqual(['unlisted']);
 });
+
+it('excludes a product that may conflict with a diet', () => {
+  const candidate = buildFood('uncertain', {
+    analysisTags: ['en:maybe-vegan'],
+  });
+  expect(selectBarcodes([candidate], { diets: ['vegan'] })).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import { buildHistoryEntry } from '../../dev/storageSeed';
-import { summarizeWeek } from '../../src/analysis/summarizeWeek';
+import { isWeekLoaded, summarizeWeek } from '../../src/analysis/summarizeWeek';
 import type { ProductSummary } from '../../src/types/product.type';
 
 const TODAY = '2027-03-30';
@@ -54,4 +54,12 @@ test('the top additives are the three most frequent of moderate or high risk', (
     ['E102', 2],
     ['E250', 2],
   ]);
+});
+
+test.each([
+  ['2027-03-23T23:59', true],
+  ['2027-03-24T00:00', false],
+])('for a history loaded back to %s, isWeekLoaded is %p', (time, expected) => {
+  const entries = [buildHistoryEntry(1, {}, new Date(time))];
+  expect(isWeekLoaded({ entries, isComplete: false }, TODAY)).toBe(expected);
 });

@@ -43,3 +43,12 @@ test('a certain conflict wins where spans overlap', () => {
     ['milk', 'danger'],
   ]);
 });
+
+test('a flagged span is highlighted as a caution', () => {
+  expect(
+    splitHighlights('Aqua, Triclosan', [], [{ start: 6, end: 15 }]),
+  ).toMatchObject([
+    { text: 'Aqua, ', tone: null },
+    { text: 'Triclosan', tone: 'caution' },
+  ]);
+});

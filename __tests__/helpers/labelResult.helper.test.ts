@@ -1,14 +1,14 @@
+import { buildLabelResult } from '../../dev/storageSeed';
 import { analyzeProduct } from '../../src/analysis/analyzeProduct';
 import { applyLabelResult } from '../../src/helpers/labelResult.helper';
 import type { Product } from '../../src/types/product.type';
 import { buildProduct } from '../support/buildProduct';
 
 function applyLabelText(product: Product, ingredientsText: string) {
-  return applyLabelResult(product, {
-    barcode: product.barcode,
-    ingredientsText,
-    kind: 'food',
-  }) as Product;
+  return applyLabelResult(
+    product,
+    buildLabelResult(product.barcode, ingredientsText),
+  ) as Product;
 }
 
 test("a label result adds to the allergens of the database's tags and text", () => {
@@ -37,3 +37,20 @@ test("a label result keeps the database's nutrition", () => {
     nutriments: { sugars: 4 },
   });
 });
+
+test.each([
+  [true, 'unknown'],
+  [false, 'not_detected'],
+])(
+  'without a record on the phone, hasDatabaseRecord %p leaves other allergens %s',
+  (hasDatabaseRecord, expectedState) => {
+    const labelResult = {
+      ...buildLabelResult('40000008', 'Rice, sugar, salt'),
+      hasDatabaseRecord,
+    };
+    const { allergens } = analyzeProduct(
+      applyLabelResult(null, labelResult) as Product,
+    );
+    expect(allergens.peanuts.state).toBe(expectedState);
+  },
+);

@@ -127,6 +127,33 @@ test('a pending row resolves with a notice that names its conflict', async () =>
   );
 });
 
+test('the notice counts the pending scans that the daily limit leaves unchecked', async () => {
+  const app = await renderApp({ todayScanCount: 4 });
+  await act(() => app.isOnline.setValue(false));
+  for (const code of [SAMPLE_BARCODES.cola, SAMPLE_BARCODES.nutella]) {
+    await app.scanBarcode(code);
+    await screen.findByText('No connection – try again');
+    await pressButton('Back');
+  }
+
+  await act(() => app.isOnline.setValue(true));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /1 scan is still unchecked/,
+  );
+});
+
+test("a flagged cosmetic's row says so", async () => {
+  const app = await renderApp();
+  await app.scanBarcode(SAMPLE_BARCODES.shampoo);
+  await screen.findByText('Sulfates');
+  await pressButton('Back');
+  await openTab('History');
+  expect(
+    await screen.findByRole('button', { name: /Cosmetic, Flagged/ }),
+  ).toBeOnTheScreen();
+});
+
 describe('Summary', () => {
   async function openSummary() {
     await openTab('History');

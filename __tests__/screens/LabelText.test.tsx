@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { UNKNOWN_BARCODE } from '../../dev/samples/sampleBarcodes';
-import { fillField, pressButton, pressControl } from '../support/screenActions';
+import { buildLabelResult } from '../../dev/storageSeed';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/screenActions';
 import { setUpApp } from '../support/setUpApp';
 
 const renderApp = setUpApp();
@@ -8,13 +14,7 @@ const renderApp = setUpApp();
 async function openLabelText() {
   const app = await renderApp({
     allergens: ['milk'],
-    labelResults: [
-      {
-        barcode: UNKNOWN_BARCODE,
-        ingredientsText: 'Sugar, salt',
-        kind: 'food',
-      },
-    ],
+    labelResults: [buildLabelResult(UNKNOWN_BARCODE, 'Sugar, salt')],
   });
   await app.scanBarcode(UNKNOWN_BARCODE);
   await pressButton('Check and correct the text');
@@ -53,4 +53,16 @@ test('deleting the result returns the product to not found', async () => {
   await openLabelText();
   await pressButton('Delete label result');
   expect(await screen.findByText('Product not found')).toBeOnTheScreen();
+});
+
+test('a name that the user gives shows in History', async () => {
+  await openLabelText();
+  await fillField('Product name (optional)', 'Market fudge');
+  await pressButton('Save');
+  await screen.findByText('Market fudge');
+  await pressButton('Back');
+  await openTab('History');
+  expect(
+    await screen.findByRole('button', { name: /^Market fudge/ }),
+  ).toBeOnTheScreen();
 });

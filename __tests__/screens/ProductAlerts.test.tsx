@@ -83,3 +83,11 @@ test('when Premium ends, a diet alert gives way to a note that it is paused', as
   ).toBeOnTheScreen();
   expect(screen.queryByText('Not vegan')).toBeNull();
 });
+
+test('a diet without a conflict gives a note', async () => {
+  const app = await renderApp({ isPremium: true, diets: ['vegan'] });
+  await app.scanBarcode(SAMPLE_BARCODES.oatFlakes);
+  expect(
+    await screen.findByText('No conflict detected with your diet: vegan.'),
+  ).toBeOnTheScreen();
+});

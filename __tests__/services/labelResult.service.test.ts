@@ -1,3 +1,4 @@
+import { buildLabelResult } from '../../dev/storageSeed';
 import { MAX_INGREDIENTS_LENGTH } from '../../src/analysis/limits';
 import {
   getBarcode,
@@ -7,11 +8,7 @@ import {
 } from '../support/userData/phone';
 
 const barcode = getBarcode(1);
-const result = {
-  barcode,
-  ingredientsText: 'Oats, milk',
-  kind: 'food',
-} as const;
+const result = buildLabelResult(barcode, 'Oats, milk');
 
 test('a result survives a restart', async () => {
   const phone = await launchApp();

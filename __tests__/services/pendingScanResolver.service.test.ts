@@ -44,7 +44,7 @@ test('the resolved products are reported together', async () => {
   });
   await restoreConnection();
   expect(onResolved.mock.calls).toEqual([
-    [[expect.anything(), expect.anything()]],
+    [{ products: [expect.anything(), expect.anything()], overLimitCount: 0 }],
   ]);
 });
 

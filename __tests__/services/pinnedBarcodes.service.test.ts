@@ -1,3 +1,4 @@
+import { buildLabelResult } from '../../dev/storageSeed';
 import {
   buildEntry,
   buildItem,
@@ -9,11 +10,7 @@ async function restartWithPinnedProducts() {
   const phone = await launchApp();
   const collectionId = await phone.collections.createCollection('Snacks');
   await phone.collections.saveItem(collectionId, buildItem(1));
-  await phone.labelResults.saveResult({
-    barcode: getBarcode(2),
-    ingredientsText: 'Oats',
-    kind: 'food',
-  });
+  await phone.labelResults.saveResult(buildLabelResult(getBarcode(2), 'Oats'));
   await phone.history.saveEntry(buildEntry(3));
   return { ...(await launchApp(phone)), collectionId };
 }

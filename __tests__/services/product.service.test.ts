@@ -5,6 +5,7 @@ import {
 import { providerClient } from '../../src/config/providerClient';
 import {
   createProductService,
+  NOT_FOUND_TTL_MS,
   type ProductService,
 } from '../../src/services/product.service';
 import { READS_PER_MINUTE } from '../../src/services/provider/providerApi';
@@ -58,6 +59,19 @@ describe('lookup order', () => {
     });
     expect(await listRequestedRoutes()).toEqual(['food', 'cosmetics']);
   });
+
+  it.each([
+    [NOT_FOUND_TTL_MS - 1, 2],
+    [NOT_FOUND_TTL_MS, 4],
+  ])(
+    'makes two lookups of an unknown code, %i ms apart, with %i requests',
+    async (intervalMs, requestCount) => {
+      await service.lookupProduct(UNKNOWN);
+      advanceClock(intervalMs);
+      await service.lookupProduct(UNKNOWN);
+      expect(await listRequestedRoutes()).toHaveLength(requestCount);
+    },
+  );
 
   it('reports not found when both databases say so', async () => {
     expect(await service.lookupProduct(UNKNOWN)).toEqual({
@@ -154,7 +168,7 @@ describe('failures', () => {
 describe('rate limit', () => {
   it('sends no request above the published limit', async () => {
     for (let index = 0; index < READS_PER_MINUTE; index++) {
-      await service.lookupProduct(UNKNOWN);
+      await service.lookupProduct({ code: String(4_999_999_000_000 + index) });
     }
     expect(await service.lookupProduct(NUTELLA)).toEqual({
       status: 'failed',

@@ -1,3 +1,4 @@
+import { buildLabelResult } from '../../dev/storageSeed';
 import {
   buildScan,
   CONNECTION_FAILURE,
@@ -70,11 +71,7 @@ test('a label result is found by the next scan of its code', async () => {
   const { scans, labelResults, lookupProduct } = await createScanServices();
   const scan = buildScan(1);
   lookupProduct.mockResolvedValue({ status: 'not_found' });
-  await labelResults.saveResult({
-    barcode: scan.barcode.code,
-    ingredientsText: 'Oats',
-    kind: 'food',
-  });
+  await labelResults.saveResult(buildLabelResult(scan.barcode.code, 'Oats'));
 
   expect(await scans.scanProduct(scan)).toMatchObject({
     product: { source: 'ai_label', ingredientsText: 'Oats' },
@@ -131,11 +128,7 @@ describe('a failed lookup of a product with a label result', () => {
       barcode,
       product: buildSummary({ name: 'Oat drink' }),
     });
-    await services.labelResults.saveResult({
-      barcode,
-      ingredientsText: 'Oats',
-      kind: 'food',
-    });
+    await services.labelResults.saveResult(buildLabelResult(barcode, 'Oats'));
     services.lookupProduct.mockResolvedValue(CONNECTION_FAILURE);
     return services;
   }

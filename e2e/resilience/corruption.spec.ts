@@ -2,7 +2,11 @@ import {
   SAMPLE_BARCODES,
   UNKNOWN_BARCODE,
 } from '../../dev/samples/sampleBarcodes';
-import { buildHistory, buildStorageEntries } from '../../dev/storageSeed';
+import {
+  buildLabelResult,
+  buildHistory,
+  buildStorageEntries,
+} from '../../dev/storageSeed';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { getButton, getVisibleText, openTab } from '../support/userActions';
@@ -22,13 +26,7 @@ test.use({
       members: { Leo: { allergens: ['nuts'] } },
       history: buildHistory(1),
       collections: { Snacks: buildHistory(1) },
-      labelResults: [
-        {
-          barcode: UNKNOWN_BARCODE,
-          ingredientsText: 'Sugar, whey powder',
-          kind: 'food',
-        },
-      ],
+      labelResults: [buildLabelResult(UNKNOWN_BARCODE, 'Sugar, whey powder')],
     });
     const phone = await openPhone({ isPremium: true, storageEntries });
     await getVisibleText(phone.page, 'Premium').waitFor();

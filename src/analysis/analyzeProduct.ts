@@ -4,7 +4,10 @@ import type { Product } from '../types/product.type';
 import { getAdditive, mergeAdditiveCodes } from './additiveCatalog';
 import { assessAllergens } from './allergens/assessAllergens';
 import { findCosmeticFlags } from './cosmetics/findCosmeticFlags';
-import { findFragranceAllergens } from './cosmetics/findFragranceAllergens';
+import {
+  findFragranceAllergens,
+  findProhibitedFragrances,
+} from './cosmetics/findFragranceAllergens';
 import { assessDiets } from './diets/assessDiets';
 import { estimateNovaGroup } from './nova/estimateNovaGroup';
 import { explainNovaGroup } from './nova/explainNovaGroup';
@@ -66,6 +69,7 @@ function assessFood(
     additives,
     cosmeticFlags: [],
     fragranceAllergens: [],
+    prohibitedFragrances: [],
   };
 }
 
@@ -78,6 +82,7 @@ function assessCosmetic({ list }: TextReading): Verdict {
     additives: [],
     cosmeticFlags: findCosmeticFlags(list),
     fragranceAllergens: findFragranceAllergens(list),
+    prohibitedFragrances: findProhibitedFragrances(list),
   };
 }
 
@@ -92,7 +97,7 @@ function computeAnalysis(product: Product): ProductAnalysis {
     kind,
     listStatus: status,
     ingredientsText: status === 'missing' ? null : text,
-    allergens: assessAllergens(product.barcode, reading),
+    allergens: assessAllergens(product, reading),
     diets: assessDiets(product.nutriments, reading),
   });
 }

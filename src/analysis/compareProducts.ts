@@ -1,11 +1,6 @@
 import { roundNutrient } from '../helpers/format.helper';
-import type { Evaluation } from '../types/evaluation.type';
-import type { Nutrient, Product } from '../types/product.type';
-
-export interface EvaluatedProduct {
-  product: Product;
-  evaluation: Evaluation;
-}
+import type { EvaluatedProduct, Evaluation } from '../types/evaluation.type';
+import type { Nutrient } from '../types/product.type';
 
 export type ProductPair = [EvaluatedProduct, EvaluatedProduct];
 export type Criterion =
@@ -43,11 +38,16 @@ const LIGHT_RANKS = { green: 1, orange: 2, red: 3, grey: null };
 /** Any conflict rules a product out, so one conflict is no better than two. */
 function rankAlerts({
   conflicts,
+  listStatus,
   uncheckedAllergens,
   notes,
 }: Evaluation): number | null {
   if (conflicts.length > 0) return 1;
-  return uncheckedAllergens.length > 0 || notes.length > 0 ? null : 0;
+  const isFullyChecked =
+    listStatus === 'recognised' &&
+    uncheckedAllergens.length === 0 &&
+    notes.length === 0;
+  return isFullyChecked ? 0 : null;
 }
 
 function getValue(

@@ -12,11 +12,13 @@ import {
   ALLERGENS,
   DIETS,
   type Allergen,
+  type Diet,
   type Household,
   type MemberProfile,
 } from '../types/profile.type';
 import { analyzeProduct } from './analyzeProduct';
 import { searchAvoidTerms } from './avoidTerms/searchAvoidTerms';
+import { isDataComplete } from './isDataComplete';
 
 export interface EvaluationOptions {
   /** Whether diet and avoid-term alerts are active. Allergen alerts always are. */
@@ -28,6 +30,7 @@ export interface EvaluationOptions {
 interface Alerts {
   conflicts: Conflict[];
   notes: EvaluationNote[];
+  compatibleDiets: Diet[];
 }
 
 function getMemberIds(
@@ -73,7 +76,7 @@ function createAllergenConflict(
 }
 
 function addDietAlerts(
-  { conflicts, notes }: Alerts,
+  { conflicts, notes, compatibleDiets }: Alerts,
   { diets }: ProductAnalysis,
   household: Household,
 ): void {
@@ -88,6 +91,7 @@ function addDietAlerts(
     if (state === 'uncertain')
       notes.push({ type: 'diet_uncertain', diet, evidence });
     if (state === 'unknown') notes.push({ type: 'diet_unknown', diet });
+    if (state === 'not_detected') compatibleDiets.push(diet);
   });
 }
 
@@ -131,6 +135,7 @@ export function evaluateProduct(
       .concat(allergensByState.may_contain)
       .map(allergen => createAllergenConflict(allergen, analysis, household)),
     notes: [],
+    compatibleDiets: [],
   };
   if (hasPersonalAlerts) {
     addDietAlerts(alerts, analysis, household);
@@ -145,5 +150,6 @@ export function evaluateProduct(
   return Object.assign(alerts, analysis, {
     uncheckedAllergens: allergensByState.unknown,
     undetectedAllergens: allergensByState.not_detected,
+    compatibleDiets: isDataComplete(product) ? alerts.compatibleDiets : [],
   });
 }

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../helpers/unique.helper';
-import type { Evaluation } from '../types/evaluation.type';
+import type { EvaluatedProduct } from '../types/evaluation.type';
 import type { Product } from '../types/product.type';
 import type { Household } from '../types/profile.type';
 import { evaluateProduct } from './evaluateProduct';
@@ -7,18 +7,13 @@ import { evaluateProduct } from './evaluateProduct';
 const MIN_SCORE_GAIN = 10;
 const MAX_ALTERNATIVE_COUNT = 5;
 
-export interface Alternative {
-  product: Product;
-  evaluation: Evaluation;
-}
-
 /** Returns the best `candidates` that outscore `product` and suit the whole household. */
 export function selectAlternatives(
   product: Product,
   candidates: readonly Product[],
   household: Household,
   options: { hasPersonalAlerts: boolean },
-): Alternative[] {
+): EvaluatedProduct[] {
   const { score } = evaluateProduct(product, household, options);
   if (score === null) return [];
 
@@ -34,13 +29,14 @@ export function selectAlternatives(
     .slice(0, MAX_ALTERNATIVE_COUNT);
 }
 
-function getScore({ evaluation }: Alternative): number {
+function getScore({ evaluation }: EvaluatedProduct): number {
   return evaluation.score ?? -Infinity;
 }
 
-function isSuitableForHousehold({ evaluation }: Alternative): boolean {
+function isSuitableForHousehold({ evaluation }: EvaluatedProduct): boolean {
   return (
     evaluation.conflicts.length === 0 &&
-    evaluation.uncheckedAllergens.length === 0
+    evaluation.uncheckedAllergens.length === 0 &&
+    evaluation.notes.every(note => note.type !== 'diet_uncertain')
   );
 }

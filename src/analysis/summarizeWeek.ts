@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { getLocalDate } from '../helpers/date.helper';
 import type { Additive } from '../types/additive.type';
 import type { Light, ProductSummary } from '../types/product.type';
-import type { HistoryEntry } from '../types/userData.type';
+import type { HistoryEntry, HistoryState } from '../types/userData.type';
 import { getAdditive, isFlaggedRisk } from './additiveCatalog';
 
 const DAY_COUNT = 7;
@@ -53,13 +53,30 @@ function findTopAdditives(products: ProductSummary[]): AdditiveCount[] {
     .slice(0, TOP_ADDITIVE_COUNT);
 }
 
+function getWeekStart(today: string): number {
+  return subDays(parseISO(today), DAY_COUNT - 1).getTime();
+}
+
+/** Whether the loaded part of the history holds every entry of the week that ends on `today`. */
+export function isWeekLoaded(
+  { entries, isComplete }: HistoryState,
+  today: string,
+): boolean {
+  const oldestEntry = entries.at(-1);
+  return (
+    isComplete ||
+    (oldestEntry !== undefined &&
+      Date.parse(oldestEntry.scannedAt) < getWeekStart(today))
+  );
+}
+
 /** Summarises the seven local days that end on `today` (YYYY-MM-DD). */
 export function summarizeWeek(
   entries: readonly HistoryEntry[],
   today: string,
 ): WeekSummary {
   const startOfToday = parseISO(today);
-  const weekStart = subDays(startOfToday, DAY_COUNT - 1).getTime();
+  const weekStart = getWeekStart(today);
   const days = Array.from({ length: DAY_COUNT }, (_, index): DayCounts => ({
     date: getLocalDate(subDays(startOfToday, DAY_COUNT - 1 - index)),
     green: 0,

@@ -26,9 +26,12 @@ export default function AdditiveRow({ additive, detail }: Props): ReactNode {
   const palette = usePalette();
   const { language } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = additive.name
-    ? `${additive.code} · ${additive.name[language]}`
-    : additive.code;
+  // A label may name only a group, such as modified starch, whose code is E14xx.
+  const code = additive.code.replace(
+    /^(E\d+)xx$/,
+    (_, prefix) => `${prefix}00–${prefix}99`,
+  );
+  const title = additive.name ? `${code} · ${additive.name[language]}` : code;
   const riskName = t(`additives.risk.${additive.risk}`);
   const caption = detail ?? additive.functionName?.[language];
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EvaluatedProduct } from '../analysis/compareProducts';
 import { getProductName } from '../helpers/verdictText.helper';
 import { useOpenAlternative } from '../hooks/useOpenAlternative';
+import type { EvaluatedProduct } from '../types/evaluation.type';
 import type { ProductRequest } from '../types/navigation.type';
 import AppText from './AppText';
 import ProductImage from './ProductImage';

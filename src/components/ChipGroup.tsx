@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   group: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   chip: {
-    paddingHorizontal: 11,
+    paddingHorizontal: SPACING.sm,
     justifyContent: 'center',
     paddingVertical: 8,
     borderRadius: RADIUS.pill,

@@ -45,11 +45,22 @@ export function getAlertTag(
   };
 }
 
+function getCosmeticFlagTag(
+  t: TFunction,
+  { cosmeticFlags, prohibitedFragrances }: Evaluation,
+): TagProps | null {
+  return cosmeticFlags.length > 0 || prohibitedFragrances.length > 0
+    ? { label: t('cosmetics.flagTag'), tone: 'caution', icon: 'flag' }
+    : null;
+}
+
 export function getVerdictTags(
   t: TFunction,
   evaluation: Evaluation,
 ): TagProps[] {
-  return [getAlertTag(t, evaluation), getLightTag(t, evaluation)].filter(
-    tag => tag !== null,
-  );
+  return [
+    getAlertTag(t, evaluation),
+    getLightTag(t, evaluation),
+    getCosmeticFlagTag(t, evaluation),
+  ].filter(tag => tag !== null);
 }

@@ -1,4 +1,5 @@
 import type { Conflict } from '../types/evaluation.type';
+import type { TextSpan } from '../types/text.type';
 import { isCertainConflict } from './verdictText.helper';
 
 export interface TextSegment {
@@ -7,16 +8,18 @@ export interface TextSegment {
   tone: 'danger' | 'caution' | null;
 }
 
-/** Splits `text` at the conflicts' evidence. Where spans overlap, a certain conflict wins. */
+/** Splits `text` at the conflicts' evidence and at `flaggedSpans`. Where spans overlap, a certain conflict wins. */
 export function splitHighlights(
   text: string,
   conflicts: Conflict[],
+  flaggedSpans: TextSpan[] = [],
 ): TextSegment[] {
   const spans = conflicts.flatMap(conflict =>
     conflict.evidence.flatMap(({ span }) =>
       span ? [{ ...span, isCertain: isCertainConflict(conflict) }] : [],
     ),
   );
+  spans.push(...flaggedSpans.map(span => ({ ...span, isCertain: false })));
   const offsets = new Set([
     0,
     ...spans.flatMap(({ start, end }) => [start, end]),

@@ -53,9 +53,11 @@ export function applyLabelResult(
   return {
     ...(databaseProduct ?? createEmptyProduct(labelResult.barcode)),
     source: 'ai_label',
+    name: databaseProduct?.name ?? labelResult.name,
     kind: labelResult.kind,
     ingredientsText: labelResult.ingredientsText,
     ingredientsLanguage: null,
     databaseProduct: databaseProduct ?? undefined,
+    labelResult,
   };
 }

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { EvaluatedProduct } from '../analysis/compareProducts';
 import { selectAlternatives } from '../analysis/selectAlternatives';
 import { useServices } from '../context/ServicesContext';
+import type { EvaluatedProduct } from '../types/evaluation.type';
 import type { Product } from '../types/product.type';
 import { useEvaluationOptions } from './useEvaluationOptions';
 import { useHousehold } from './useHousehold';

@@ -4,16 +4,22 @@ import { useServices } from '../context/ServicesContext';
 import type { HistoryState } from '../types/userData.type';
 import { useFocusedObservable } from './useFocusedObservable';
 
-/** Returns the history, hidden entries included. Older entries are read only if `shouldLoadAllEntries`. */
-export function useHistory(shouldLoadAllEntries: boolean): HistoryState {
+interface History extends Pick<HistoryState, 'entries'> {
+  isLoading: boolean;
+}
+
+/** Returns the history, hidden entries included. Reads older entries unless `isSufficient`. */
+export function useHistory(
+  isSufficient: (loadedPart: HistoryState) => boolean,
+): History {
   const { history } = useServices();
   const state = useFocusedObservable(history.state);
   const { showBoundary } = useErrorBoundary();
+  const isLoading = !state.isComplete && !isSufficient(state);
 
   useEffect(() => {
-    if (shouldLoadAllEntries && !state.isComplete)
-      history.loadAll().catch(showBoundary);
-  }, [history, shouldLoadAllEntries, state.isComplete, showBoundary]);
+    if (isLoading) history.loadAll().catch(showBoundary);
+  }, [history, isLoading, showBoundary]);
 
-  return state;
+  return { entries: state.entries, isLoading };
 }

@@ -26,11 +26,11 @@ export function useHistorySearch(
   const { visibleHistoryLimit } = useTier();
   const [displayLimit, setDisplayLimit] = useState(FIRST_PAGE_SIZE);
   const deferredQuery = useDeferredValue(query);
-  const isBeyondFirstPage =
-    query !== '' || filter !== 'all' || displayLimit > FIRST_PAGE_SIZE;
-  const shouldLoadAllEntries =
-    isBeyondFirstPage && visibleHistoryLimit > FIRST_PAGE_SIZE;
-  const history = useHistory(shouldLoadAllEntries);
+  const isFirstPage =
+    query === '' && filter === 'all' && displayLimit === FIRST_PAGE_SIZE;
+  const history = useHistory(
+    () => isFirstPage || visibleHistoryLimit <= FIRST_PAGE_SIZE,
+  );
 
   const entries = useMemo(() => {
     const visibleEntries = history.entries.slice(0, visibleHistoryLimit);
@@ -49,7 +49,7 @@ export function useHistorySearch(
   return {
     entries,
     isHistoryEmpty: history.entries.length === 0,
-    isLoading: shouldLoadAllEntries && !history.isComplete,
+    isLoading: history.isLoading,
     hasHiddenEntries: history.entries.length > visibleHistoryLimit,
     showNextPage() {
       if (entries.length === displayLimit) setDisplayLimit(displayLimit * 2);

@@ -7,7 +7,6 @@ import { showToast } from '../helpers/toast.helper';
 import type { LabelFailure } from '../services/label.service';
 import type { CropRegion, Photo } from '../types/device.type';
 import type { ProductKind } from '../types/product.type';
-import type { LabelResult } from '../types/userData.type';
 import { useSaveEdit } from './useSaveEdit';
 
 export type UploadState = 'idle' | 'sending' | LabelFailure;
@@ -25,7 +24,7 @@ export function useLabelUpload(
   knownKind?: ProductKind,
 ): LabelUpload {
   const { t } = useTranslation();
-  const { labels, labelResults } = useServices();
+  const { labels, labelResults, products } = useServices();
   const saveEdit = useSaveEdit();
   const [state, setState] = useState<UploadState>('idle');
   const controller = useRef<AbortController | null>(null);
@@ -33,9 +32,21 @@ export function useLabelUpload(
   useEffect(() => () => controller.current?.abort(), []);
 
   /** The previous result may hold the user's corrections, so replacing it can be undone. */
-  async function replaceResult(result: LabelResult): Promise<void> {
+  async function replaceResult(ingredientsText: string): Promise<void> {
     const previousResult = await labelResults.getResult(barcode);
-    await labelResults.saveResult(result);
+    const databaseProduct = await products.getCachedProduct(barcode);
+    await labelResults.saveResult({
+      barcode,
+      ingredientsText,
+      kind:
+        knownKind ??
+        analyzeProduct({ ...createEmptyProduct(barcode), ingredientsText })
+          .kind,
+      name: previousResult?.name ?? null,
+      hasDatabaseRecord: Boolean(
+        databaseProduct ?? previousResult?.hasDatabaseRecord,
+      ),
+    });
     if (previousResult)
       showToast(t('label.replaced'), () =>
         saveEdit(labelResults.saveResult(previousResult)),
@@ -53,13 +64,7 @@ export function useLabelUpload(
       return false;
     }
 
-    const { ingredientsText } = reading;
-    const kind =
-      knownKind ??
-      analyzeProduct({ ...createEmptyProduct(barcode), ingredientsText }).kind;
-    const isSaved = await saveEdit(
-      replaceResult({ barcode, ingredientsText, kind }),
-    );
+    const isSaved = await saveEdit(replaceResult(reading.ingredientsText));
     setState('idle');
     return isSaved;
   }

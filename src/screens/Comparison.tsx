@@ -25,6 +25,7 @@ export default function Comparison({
           onBack={navigation.goBack}
         />
       }
+      isScrollable={state.status !== 'found'}
     >
       {state.status === 'found' ? (
         <ComparisonTable

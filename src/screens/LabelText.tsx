@@ -12,6 +12,7 @@ import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import TextField from '../components/TextField';
 import { useServices } from '../context/ServicesContext';
+import { MAX_LABEL_NAME_LENGTH } from '../helpers/validation.helper';
 import { useSaveEdit } from '../hooks/useSaveEdit';
 import { useUndoableDeletion } from '../hooks/useUndoableDeletion';
 import type { RootScreenProps } from '../types/navigation.type';
@@ -26,10 +27,14 @@ export default function LabelText({
   const deleteWithUndo = useUndoableDeletion();
   const [text, setText] = useState(result.ingredientsText);
   const [kind, setKind] = useState(result.kind);
+  const [name, setName] = useState(result.name ?? '');
   const [phase, setPhase] = useState<
     'editing' | 'confirmingDiscard' | 'closing'
   >('editing');
-  const hasChanges = text !== result.ingredientsText || kind !== result.kind;
+  const hasChanges =
+    text !== result.ingredientsText ||
+    kind !== result.kind ||
+    name !== (result.name ?? '');
 
   usePreventRemove(hasChanges && phase !== 'closing', () =>
     setPhase('confirmingDiscard'),
@@ -48,7 +53,12 @@ export default function LabelText({
   async function saveResult(): Promise<void> {
     if (
       await saveEdit(
-        labelResults.saveResult({ ...result, ingredientsText: text, kind }),
+        labelResults.saveResult({
+          ...result,
+          ingredientsText: text,
+          kind,
+          name,
+        }),
       )
     )
       setPhase('closing');
@@ -98,6 +108,14 @@ export default function LabelText({
           { value: 'cosmetic', icon: 'water', label: t('light.cosmetic') },
         ]}
       />
+      {!result.hasDatabaseRecord && (
+        <TextField
+          label={t('labelText.name')}
+          value={name}
+          maxLength={MAX_LABEL_NAME_LENGTH}
+          onChangeText={setName}
+        />
+      )}
       <TextField
         multiline
         autoCorrect={false}

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { summarizeWeek } from '../analysis/summarizeWeek';
+import { isWeekLoaded, summarizeWeek } from '../analysis/summarizeWeek';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import Spinner from '../components/Spinner';
@@ -16,7 +16,9 @@ export default function Summary({
 }: NativeStackScreenProps<HistoryRoutes, 'Summary'>): ReactNode {
   const { t } = useTranslation();
   const today = useObservable(useServices().calendar.today);
-  const { entries, isComplete } = useHistory(true);
+  const { entries, isLoading } = useHistory(history =>
+    isWeekLoaded(history, today),
+  );
   const summary = useMemo(
     () => summarizeWeek(entries, today),
     [entries, today],
@@ -28,7 +30,7 @@ export default function Summary({
         <ScreenHeader title={t('summary.title')} onBack={navigation.goBack} />
       }
     >
-      {isComplete ? <WeekReport summary={summary} /> : <Spinner />}
+      {isLoading ? <Spinner /> : <WeekReport summary={summary} />}
     </Screen>
   );
 }

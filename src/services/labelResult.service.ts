@@ -38,17 +38,19 @@ export function createLabelResultService(
     async getResult(barcode) {
       const record = await readResult(barcode);
       if (!record) return null;
-      const { ingredientsText, kind } = record;
-      return { barcode, ingredientsText, kind };
+      const { ingredientsText, kind, name, hasDatabaseRecord } = record;
+      return { barcode, ingredientsText, kind, name, hasDatabaseRecord };
     },
 
-    saveResult: ({ barcode, ingredientsText, kind }) =>
+    saveResult: ({ barcode, ingredientsText, kind, name, hasDatabaseRecord }) =>
       database.editRecords(() => [
         {
           type: 'labelResult',
           barcode,
           ingredientsText: normalizeIngredients(ingredientsText),
           kind,
+          name: normalizeInput(name ?? '') || null,
+          hasDatabaseRecord,
           deleted: false,
         },
       ]),

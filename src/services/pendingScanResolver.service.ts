@@ -12,9 +12,15 @@ import type { ScanQuotaService } from './scanQuota.service';
 const BATCH_SIZE = 7;
 const BATCH_INTERVAL_MS = millisecondsInMinute;
 
+export interface ResolvedBatch {
+  products: Product[];
+  /** The number of scans that stay pending because the daily limit is reached. */
+  overLimitCount: number;
+}
+
 export interface PendingScanResolver {
   /** Resolves pending scans in the background until the returned function is called. */
-  start(onResolved: (products: Product[]) => void): () => void;
+  start(onResolved: (batch: ResolvedBatch) => void): () => void;
 }
 
 interface Dependencies {
@@ -74,15 +80,21 @@ export function createPendingScanResolver({
     return resolvedProducts;
   }
 
+  function countScansOverLimit(): number {
+    if (quota.remainingScanCount.getValue() > 0) return 0;
+    return pendingScans.scans.getValue().filter(isResolvable).length;
+  }
+
   return {
     start(onResolved) {
       async function runBatch(): Promise<void> {
         if (isResolving || !isOnline.getValue() || !isForeground.getValue())
           return;
         isResolving = true;
-        const resolvedProducts = await resolveBatch();
+        const products = await resolveBatch();
         isResolving = false;
-        if (resolvedProducts.length > 0) onResolved(resolvedProducts);
+        if (products.length > 0)
+          onResolved({ products, overLimitCount: countScansOverLimit() });
       }
 
       const unsubscribe = subscribeToAll([isOnline, isForeground], runBatch);

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { compressToUpcE } from '../helpers/gtin.helper';
 import { createProductCache, isCacheEntryFresh } from '../storage/productCache';
 import type { KeyValueStorage } from '../types/device.type';
@@ -5,6 +6,9 @@ import type { Barcode, LookupResult } from '../types/lookup.type';
 import type { Product } from '../types/product.type';
 import { createProductDatabase } from './provider/productDatabase';
 import type { ProviderDependencies } from './provider/providerApi';
+
+/** Each edit of a label result repeats its lookup, which would exhaust the provider's rate limit. */
+export const NOT_FOUND_TTL_MS = millisecondsInMinute;
 
 /** No method rejects. */
 export interface ProductService {
@@ -32,6 +36,7 @@ export function createProductService(
   ];
   // Orders a cache read after an earlier `cacheProduct` that its caller did not await.
   let lastCacheUpdate = Promise.resolve();
+  let lastNotFound = { code: '', expiresAt: 0 };
 
   async function fetchFromDatabases(
     { code, fallbackCode }: Barcode,
@@ -71,8 +76,20 @@ export function createProductService(
         hasRefreshFailed: false,
       };
     }
+    if (
+      barcode.code === lastNotFound.code &&
+      Date.now() < lastNotFound.expiresAt
+    ) {
+      return { status: 'not_found' };
+    }
 
     const result = await fetchFromDatabases(barcode, signal);
+    if (result.status === 'not_found') {
+      lastNotFound = {
+        code: barcode.code,
+        expiresAt: Date.now() + NOT_FOUND_TTL_MS,
+      };
+    }
     if (result.status === 'found') {
       void cache.writeEntry(barcode.code, result.product);
     }

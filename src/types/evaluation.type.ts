@@ -1,7 +1,7 @@
 import type { Additive } from './additive.type';
 import type { CosmeticFlag } from './cosmetic.type';
 import type { LocalizedText } from './locale.type';
-import type { Light, NovaGroup, ProductKind } from './product.type';
+import type { Light, NovaGroup, Product, ProductKind } from './product.type';
 import type { Allergen, Diet } from './profile.type';
 import type { TextMatch, TextSpan } from './text.type';
 
@@ -66,6 +66,7 @@ export interface ProductAnalysis {
   diets: Record<Diet, DietFinding>;
   cosmeticFlags: CosmeticFlag[];
   fragranceAllergens: TextMatch[];
+  prohibitedFragrances: TextMatch[];
 }
 
 export type Conflict = { evidence: Evidence[]; memberIds: string[] } & (
@@ -88,5 +89,12 @@ export interface Evaluation extends ProductAnalysis {
   uncheckedAllergens: Allergen[];
   /** The household's allergens whose state is `not_detected`. */
   undetectedAllergens: Allergen[];
+  /** The household's active diets whose state is `not_detected`. */
+  compatibleDiets: Diet[];
   notes: EvaluationNote[];
+}
+
+export interface EvaluatedProduct {
+  product: Product;
+  evaluation: Evaluation;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LabelResult } from './userData.type';
 
 export const productKindSchema = z.enum(['food', 'cosmetic']);
 export const lightSchema = z.enum(['green', 'orange', 'red', 'grey']);
@@ -78,4 +79,6 @@ export type Product = z.infer<typeof productSchema> & {
    * `ingredientsText` is then the photo's text, and this record's alerts still apply.
    */
   databaseProduct?: Product;
+  /** Set when `source` is `ai_label`. */
+  labelResult?: LabelResult;
 };

@@ -78,6 +78,10 @@ export interface LabelResult {
   barcode: string;
   ingredientsText: string;
   kind: ProductKind;
+  /** The user's name for a product that has none in a database. */
+  name: string | null;
+  /** Whether a database had the product too, so that a phone without that record lacks its alerts. */
+  hasDatabaseRecord: boolean;
 }
 
 export interface LabelResultService {

@@ -125,7 +125,7 @@ describe('may contain', () => {
 });
 
 describe('unknown allergens', () => {
-  it.each([null, 'super great 10 out of 10', 'mąka pszenna, cukier, sól'])(
+  it.each([null, 'super great 10 out of 10', 'vehnäjauho, sokeri, suola'])(
     'never reports not detected for the text %s',
     text => {
       expect(listAllergens(analyzeText(text), 'not_detected')).toEqual([]);

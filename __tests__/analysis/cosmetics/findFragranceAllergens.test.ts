@@ -1,4 +1,7 @@
-import { findFragranceAllergens } from '../../../src/analysis/cosmetics/findFragranceAllergens';
+import {
+  findFragranceAllergens,
+  findProhibitedFragrances,
+} from '../../../src/analysis/cosmetics/findFragranceAllergens';
 import { parseIngredientList } from '../../../src/analysis/parser/parseIngredientList';
 
 function findNames(text: string) {
@@ -28,7 +31,6 @@ describe('findFragranceAllergens', () => {
     'Alpha-Isomethyl lonone',
     'Citrus Limon (Lemon) Peel Oil',
     'Lavandula Oil/Extract',
-    'Butylphenyl Methylpropional',
   ])('finds %s', name => {
     expect(findNames(`Aqua, ${name}, Glycerin`)).toEqual([name]);
   });
@@ -49,4 +51,14 @@ describe('findFragranceAllergens', () => {
   it('ignores a "free from" claim', () => {
     expect(findNames('Aqua, Sorbitol. Menthol-free.')).toEqual([]);
   });
+});
+
+test('findProhibitedFragrances returns no declarable allergen', () => {
+  const list = parseIngredientList(
+    'Aqua, Butylphenyl Methylpropional, Linalool',
+    { kind: 'cosmetic' },
+  );
+  expect(findProhibitedFragrances(list)).toMatchObject([
+    { text: 'Butylphenyl Methylpropional' },
+  ]);
 });

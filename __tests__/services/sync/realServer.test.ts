@@ -1,6 +1,7 @@
 import WebSocket from 'ws';
 import { startCluster, type Cluster } from '../../../benchmarks/sync/cluster';
 import { listViolations, runSchedule } from '../../../benchmarks/sync/schedule';
+import { buildLabelResult } from '../../../dev/storageSeed';
 import { MAX_INGREDIENTS_LENGTH } from '../../../src/analysis/limits';
 import { createUserDataServices } from '../../../src/services/userData.service';
 import type { Observable } from '../../../src/types/observable.type';
@@ -110,11 +111,9 @@ test("a queue larger than the server's body limit is sent", async () => {
   );
   const ingredientsText = 'é'.repeat(MAX_INGREDIENTS_LENGTH);
   for (let index = 0; index < 120; index++) {
-    await labelResults.saveResult({
-      barcode: getBarcode(index),
-      ingredientsText,
-      kind: 'food',
-    });
+    await labelResults.saveResult(
+      buildLabelResult(getBarcode(index), ingredientsText),
+    );
   }
   await sync.syncNow();
   expect(sync.status.getValue()).toMatchObject({

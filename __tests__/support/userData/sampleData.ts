@@ -1,3 +1,4 @@
+import { buildLabelResult } from '../../../dev/storageSeed';
 import { OWNER_ID } from '../../../src/types/profile.type';
 import { buildItem, getBarcode, saveEntries, type Phone } from './phone';
 
@@ -25,11 +26,7 @@ export async function saveSampleData(phone: Phone) {
   const collectionId = await collections.createCollection('Snacks');
   await collections.saveItem(collectionId, buildItem(2));
   await collections.saveItem(collectionId, buildItem(3));
-  await labelResults.saveResult({
-    barcode: getBarcode(4),
-    ingredientsText: 'Oats',
-    kind: 'food',
-  });
+  await labelResults.saveResult(buildLabelResult(getBarcode(4), 'Oats'));
   return phone;
 }
 

@@ -101,6 +101,8 @@ class LabelResultRow(RecordRow):
     barcode: Mapped[str] = mapped_column(primary_key=True)
     ingredients_text: Mapped[str]
     kind: Mapped[str]
+    name: Mapped[str | None]
+    has_database_record: Mapped[bool]
 
 
 class CollectionMerge(UserOwnedRow):

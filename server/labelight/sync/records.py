@@ -147,6 +147,8 @@ class LabelResultRecord(Record):
     barcode: Barcode
     ingredients_text: StorableText = Field(max_length=20_000)
     kind: ProductKind
+    name: Name | None
+    has_database_record: StrictBool
 
 
 SyncRecord = TypeAliasType(

@@ -68,7 +68,13 @@ def build_item(collection, **fields):
 
 
 def build_label_result(**fields):
-    defaults = {"barcode": BARCODE, "ingredientsText": "Azúcar, leche.\nSal.", "kind": "food"}
+    defaults = {
+        "barcode": BARCODE,
+        "ingredientsText": "Azúcar, leche.\nSal.",
+        "kind": "food",
+        "name": "Dulce de leche",
+        "hasDatabaseRecord": False,
+    }
     return build_record("labelResult", defaults | fields)
 
 

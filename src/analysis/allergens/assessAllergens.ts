@@ -1,4 +1,3 @@
-import { isStoreInternalCode } from '../../helpers/barcode.helper';
 import type {
   AllergenFinding,
   AllergenState,
@@ -8,6 +7,7 @@ import type { Product } from '../../types/product.type';
 import { ALLERGENS, type Allergen } from '../../types/profile.type';
 import { getAdditiveAllergen } from '../additives/additiveSources';
 import { appendEvidence, createEvidence, TAG_EVIDENCE } from '../evidence';
+import { isDataComplete } from '../isDataComplete';
 import { quoteIngredient } from '../parser/quoteIngredient';
 import type { ProductReading } from '../readProduct';
 import type { TextReading } from '../readText';
@@ -80,14 +80,12 @@ function addNameAlerts(
 }
 
 export function assessAllergens(
-  barcode: string,
+  product: Product,
   { main, lists, name, records }: ProductReading,
 ): Findings {
   const hasRecognisedList = main.list.status === 'recognised';
   const state: AllergenState =
-    hasRecognisedList && !isStoreInternalCode(barcode)
-      ? 'not_detected'
-      : 'unknown';
+    hasRecognisedList && isDataComplete(product) ? 'not_detected' : 'unknown';
   const findings = {} as Findings;
   ALLERGENS.forEach(allergen => {
     findings[allergen] = { state, evidence: [] };

@@ -12,7 +12,8 @@ import {
 } from '../terms/lexicon';
 import { getNameKey } from './nameKey';
 
-export type RuleId = CosmeticClass | 'fragrance_allergens';
+export type RuleId =
+  CosmeticClass | 'fragrance_allergens' | 'prohibited_fragrances';
 
 export interface CompiledRule {
   id: RuleId;
@@ -62,6 +63,9 @@ function buildIndex(): CosmeticIndex {
     compileRule('fragrance_allergens', {
       names: Object.entries(fragranceAllergens.aliasesByName).flat(2),
       leadingWord: fragranceAllergens.leadingWord,
+    }),
+    compileRule('prohibited_fragrances', {
+      names: fragranceAllergens.prohibitedNames,
     }),
   ];
 

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type {
-  Criterion,
-  EvaluatedProduct,
-} from '../../analysis/compareProducts';
+import type { Criterion } from '../../analysis/compareProducts';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { usePalette } from '../../context/PaletteContext';
 import {
@@ -13,6 +10,7 @@ import {
 } from '../../helpers/verdictText.helper';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useLocale } from '../../hooks/useLocale';
+import type { EvaluatedProduct } from '../../types/evaluation.type';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Row from '../Row';

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   compareProducts,
   isNutritionComparable,
   type ProductPair,
 } from '../../analysis/compareProducts';
-import { SPACING } from '../../constants/layout';
-import {
-  describeNutritionBasis,
-  getProductName,
-} from '../../helpers/verdictText.helper';
+import { CARD_GAP, SPACING } from '../../constants/layout';
+import { usePalette } from '../../context/PaletteContext';
+import { getProductName } from '../../helpers/verdictText.helper';
 import { useAlertFeedback } from '../../hooks/useAlertFeedback';
 import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
 import type { Product } from '../../types/product.type';
@@ -20,11 +18,11 @@ import ProductCredit from '../Product/ProductCredit';
 import RefreshFailureNote from '../Product/RefreshFailureNote';
 import ProductImage from '../ProductImage';
 import StatusView from '../StatusView';
-import Tag from '../Tag';
-import Touchable from '../Touchable';
 import ComparisonCell from './ComparisonCell';
+import ComparisonHeading from './ComparisonHeading';
 
 const SIDES = [0, 1] as const;
+const HEADINGS_INDEX = 1;
 
 interface Props {
   first: Product;
@@ -40,6 +38,7 @@ export default function ComparisonTable({
   onOpenProduct,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const evaluateProduct = useEvaluateProduct();
   const pair: ProductPair = [
     { product: first, evaluation: evaluateProduct(first) },
@@ -50,45 +49,43 @@ export default function ComparisonTable({
 
   if (pair.some(({ evaluation }) => evaluation.kind === 'cosmetic')) {
     return (
-      <StatusView
-        icon="water"
-        tone="neutral"
-        title={t('comparison.foodOnly')}
-        message={t('comparison.chooseAnother')}
-      />
-    );
-  }
-
-  function renderHeading(product: Product): ReactNode {
-    const name = getProductName(t, product.barcode, product);
-    const basis = describeNutritionBasis(t, product);
-    return (
-      <Touchable
-        label={`${name}, ${basis}`}
-        onPress={() => onOpenProduct(product)}
-        style={styles.heading}
-      >
-        <ProductImage url={product.imageUrl} kind="food" height={88} />
-        <AppText variant="label" isCentered numberOfLines={3}>
-          {name}
-        </AppText>
-        <AppText variant="caption" isSecondary isCentered>
-          {basis}
-        </AppText>
-        {product.source === 'ai_label' && (
-          <View>
-            <Tag tone="info" icon="sparkles" label={t('product.aiEstimate')} />
-          </View>
-        )}
-      </Touchable>
+      <ScrollView contentContainerStyle={styles.content}>
+        <StatusView
+          icon="water"
+          tone="neutral"
+          title={t('comparison.foodOnly')}
+          message={t('comparison.chooseAnother')}
+        />
+      </ScrollView>
     );
   }
 
   return (
-    <>
+    <ScrollView
+      contentContainerStyle={styles.content}
+      stickyHeaderIndices={[HEADINGS_INDEX]}
+    >
       <View style={styles.columns}>
-        {renderHeading(first)}
-        {renderHeading(second)}
+        {SIDES.map(side => (
+          <View key={side} style={styles.image}>
+            <ProductImage
+              url={pair[side].product.imageUrl}
+              kind="food"
+              height={88}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={{ backgroundColor: palette.pageBackground }}>
+        <View style={styles.columns}>
+          {SIDES.map(side => (
+            <ComparisonHeading
+              key={side}
+              product={pair[side].product}
+              onPress={() => onOpenProduct(pair[side].product)}
+            />
+          ))}
+        </View>
       </View>
       {hasSecondRefreshFailed && (
         <RefreshFailureNote
@@ -118,17 +115,17 @@ export default function ComparisonTable({
         </View>
       ))}
       <ProductCredit product={first.source === 'ai_label' ? second : first} />
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.xs },
-  heading: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: 4,
+  image: { flex: 1, alignItems: 'center' },
+  content: {
+    gap: CARD_GAP,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
   },
   criterion: { gap: 4 },
 });

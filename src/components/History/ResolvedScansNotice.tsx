@@ -8,6 +8,7 @@ import {
 } from '../../helpers/verdictText.helper';
 import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
 import { useHousehold } from '../../hooks/useHousehold';
+import type { ResolvedBatch } from '../../services/pendingScanResolver.service';
 import type { Product } from '../../types/product.type';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -22,25 +23,33 @@ export default function ResolvedScansNotice(): ReactNode {
   const household = useHousehold();
   const evaluateProduct = useEvaluateProduct();
   const [flaggedProducts, setFlaggedProducts] = useState<Product[]>([]);
+  const [overLimitCount, setOverLimitCount] = useState(0);
 
-  const reportResolvedProducts = useEffectEvent((products: Product[]) => {
+  const reportBatch = useEffectEvent((batch: ResolvedBatch) => {
+    const { products } = batch;
+    setOverLimitCount(batch.overLimitCount);
     const newlyFlagged = products.filter(product =>
       getAlertTag(t, evaluateProduct(product)),
     );
-    if (newlyFlagged.length === 0) {
+    if (newlyFlagged.length > 0) {
+      device.haptics.triggerAlertPulse();
+      setFlaggedProducts(current => [...current, ...newlyFlagged]);
+    } else if (batch.overLimitCount === 0) {
       showToast(t('pending.resolved', { count: products.length }));
-      return;
     }
-    device.haptics.triggerAlertPulse();
-    setFlaggedProducts(current => [...current, ...newlyFlagged]);
   });
 
   useEffect(
-    () => pendingScanResolver.start(reportResolvedProducts),
+    () => pendingScanResolver.start(reportBatch),
     [pendingScanResolver],
   );
 
-  if (flaggedProducts.length === 0) return null;
+  if (flaggedProducts.length === 0 && overLimitCount === 0) return null;
+
+  function closeNotice(): void {
+    setFlaggedProducts([]);
+    setOverLimitCount(0);
+  }
 
   function renderProduct(product: Product): ReactNode {
     const evaluation = evaluateProduct(product);
@@ -64,16 +73,18 @@ export default function ResolvedScansNotice(): ReactNode {
   }
 
   return (
-    <Sheet
-      title={t('pending.conflictTitle')}
-      onClose={() => setFlaggedProducts([])}
-    >
-      <AppText isSecondary>{t('pending.conflictMessage')}</AppText>
+    <Sheet title={t('pending.conflictTitle')} onClose={closeNotice}>
+      {flaggedProducts.length > 0 && (
+        <AppText isSecondary>{t('pending.conflictMessage')}</AppText>
+      )}
       {flaggedProducts.map(renderProduct)}
-      <Button
-        label={t('common.understood')}
-        onPress={() => setFlaggedProducts([])}
-      />
+      {overLimitCount > 0 && (
+        <Banner
+          tone="caution"
+          message={t('pending.overLimit', { count: overLimitCount })}
+        />
+      )}
+      <Button label={t('common.understood')} onPress={closeNotice} />
     </Sheet>
   );
 }

@@ -9,10 +9,10 @@ import {
   Carousel,
   type CarouselPanGesture,
 } from 'react-native-reanimated-carousel';
-import type { EvaluatedProduct } from '../../analysis/compareProducts';
 import { SPACING } from '../../constants/layout';
 import { useOpenAlternative } from '../../hooks/useOpenAlternative';
 import { useScaledWidth } from '../../hooks/useScaledWidth';
+import type { EvaluatedProduct } from '../../types/evaluation.type';
 import type { ProductRequest } from '../../types/navigation.type';
 import AlternativeCard from './AlternativeCard';
 

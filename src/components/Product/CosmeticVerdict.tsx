@@ -17,15 +17,25 @@ interface Props {
 }
 
 export default function CosmeticVerdict({
-  analysis: { cosmeticFlags, listStatus },
+  analysis: {
+    cosmeticFlags,
+    fragranceAllergens,
+    prohibitedFragrances,
+    listStatus,
+  },
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
-  const classNames = cosmeticFlags.map(
+  const findings = cosmeticFlags.map(
     flag => getCosmeticClassInfo(flag.class).name[language],
   );
+  if (fragranceAllergens.length > 0)
+    findings.push(
+      t('cosmetics.fragranceCount', { count: fragranceAllergens.length }),
+    );
 
   function getHeadline(): string {
+    if (prohibitedFragrances.length > 0) return t('cosmetics.prohibitedTitle');
     if (cosmeticFlags.length > 0)
       return t('cosmetics.flagCount', { count: cosmeticFlags.length });
     return t(
@@ -50,9 +60,9 @@ export default function CosmeticVerdict({
           </AppText>
         </View>
       </Row>
-      {cosmeticFlags.length > 0 && (
+      {findings.length > 0 && (
         <AppText variant="label" color={DARK_SURFACE.quality.orange}>
-          {classNames.join(' · ')}
+          {findings.join(' · ')}
         </AppText>
       )}
       <AppText variant="caption" color={DARK_SURFACE.secondaryText}>

@@ -16,6 +16,10 @@ export default function IngredientsCard({ evaluation }: Props): ReactNode {
   const { t } = useTranslation();
   const { tones } = usePalette();
   const { ingredientsText, conflicts, allergens } = evaluation;
+  const flaggedSpans = [
+    ...evaluation.cosmeticFlags.flatMap(flag => flag.matches),
+    ...evaluation.prohibitedFragrances,
+  ];
 
   function renderAllergens(state: 'contains' | 'may_contain'): ReactNode {
     const matches = ALLERGENS.filter(
@@ -41,7 +45,7 @@ export default function IngredientsCard({ evaluation }: Props): ReactNode {
     <Card title={t('ingredients.title')}>
       {ingredientsText ? (
         <AppText selectable>
-          {splitHighlights(ingredientsText, conflicts).map(
+          {splitHighlights(ingredientsText, conflicts, flaggedSpans).map(
             ({ start, text, tone }) =>
               tone ? (
                 <AppText

@@ -17,18 +17,16 @@ export default function ProductActions({ product, kind }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { barcode, ingredientsText } = product;
+  const { labelResult } = product;
 
   return (
     <Row isWrapping>
-      {product.source === 'ai_label' && ingredientsText !== null && (
+      {labelResult && (
         <Button
           variant="secondary"
           icon="create-outline"
           label={t('product.correctText')}
-          onPress={() =>
-            navigation.navigate('LabelText', { barcode, ingredientsText, kind })
-          }
+          onPress={() => navigation.navigate('LabelText', labelResult)}
           isGrowing
         />
       )}

@@ -44,6 +44,9 @@ export default function ProductNotes({
   const undetectedNames = evaluation.undetectedAllergens.map(allergen =>
     t(`allergen.${allergen}`).toLowerCase(),
   );
+  const dietNames = evaluation.compatibleDiets.map(diet =>
+    t(`diet.${diet}`).toLowerCase(),
+  );
 
   return (
     <>
@@ -68,6 +71,12 @@ export default function ProductNotes({
           message={t('notes.notDetected', {
             names: undetectedNames.join(', '),
           })}
+        />
+      )}
+      {dietNames.length > 0 && (
+        <Banner
+          tone="neutral"
+          message={t('notes.noDietConflict', { names: dietNames.join(', ') })}
         />
       )}
     </>

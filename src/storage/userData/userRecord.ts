@@ -75,6 +75,8 @@ export const userRecordSchema: z.ZodType<UserRecord> = z.discriminatedUnion(
       barcode: z.string(),
       ingredientsText: z.string(),
       kind: productKindSchema,
+      name: z.string().nullable(),
+      hasDatabaseRecord: z.boolean(),
     }),
   ],
 );
