@@ -70,3 +70,14 @@ def join_curves(curves: list[TextCurve]) -> TextCurve:
         [curve.height for curve in curves], weights=[curve.width for curve in curves]
     )
     return TextCurve(xs, ys, float(height))
+
+
+def join_lines(left: TextLine, right: TextLine) -> TextLine:
+    return TextLine(f"{left.text} {right.text}", join_curves([left.curve, right.curve]))
+
+
+def measure_small_print_height(curves: list[TextCurve]) -> float:
+    """Return the line height below which a quarter of the text is printed."""
+    heights = [curve.height for curve in curves]
+    widths = [curve.width for curve in curves]
+    return float(np.quantile(heights, 0.25, weights=widths, method="inverted_cdf"))

@@ -6,6 +6,8 @@ from cv2.typing import MatLike
 from PIL.Image import Image
 
 from labelight.labels.extraction.selection import extract_ingredients
+from labelight.labels.geometry import measure_small_print_height
+from labelight.labels.ocr.creases import remove_creases
 from labelight.labels.ocr.detection import MAX_INPUT_PIXEL_COUNT, TextDetector
 from labelight.labels.ocr.flattening import flatten_image
 from labelight.labels.ocr.orientation import is_upside_down
@@ -36,10 +38,11 @@ class PpOcrEngine:
         image, coarse_curves = self._detector.detect_coarse_lines(image, coarse_pixel_count)
         if not coarse_curves:
             return ""
-        flat_image = flatten_image(image, coarse_curves)
+        line_height = measure_small_print_height(coarse_curves)
+        flat_image = remove_creases(flatten_image(image, coarse_curves), line_height)
         if is_upside_down(self._recognizer, image, coarse_curves):
             flat_image = cv2.rotate(flat_image, cv2.ROTATE_180)
-        curves = self._detector.detect_fine_lines(flat_image, coarse_curves, coarse_pixel_count)
+        curves = self._detector.detect_fine_lines(flat_image, line_height, coarse_pixel_count)
         lines = self._recognizer.recognize_lines(flat_image, curves)
         height, width = image.shape[:2]
         return extract_ingredients(lines, aspect_ratio=width / height)

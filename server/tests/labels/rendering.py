@@ -34,6 +34,16 @@ def wrap_around_cylinder(image, half_angle=1.1, tilt=0.35):
     return Image.fromarray(cv2.remap(np.asarray(image), coordinates, None, cv2.INTER_CUBIC))
 
 
+def crease_image(image, amplitude=15, wavelength=260):
+    """Bend the lines of `image` into waves whose phase changes from top to bottom, as on a bag."""
+    ys, xs = np.indices((image.height, image.width), dtype=np.float32)
+    map_y = ys + amplitude * np.sin(2 * np.pi * (xs + ys / 2) / wavelength)
+    pixels = cv2.remap(
+        np.asarray(image), xs, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
+    )
+    return Image.fromarray(pixels)
+
+
 def encode_image(image, image_format="JPEG", **options):
     buffer = BytesIO()
     image.save(buffer, image_format, **options)

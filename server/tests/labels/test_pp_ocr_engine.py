@@ -9,7 +9,7 @@ from PIL import Image, ImageFilter
 
 from labelight.labels.pp_ocr_engine import PpOcrEngine
 from labelight.labels.vocabulary import split_words
-from tests.labels.rendering import render_label, wrap_around_cylinder
+from tests.labels.rendering import crease_image, render_label, wrap_around_cylinder
 
 ENGLISH_LIST = (
     "Wheat flour, sugar, palm oil, skimmed milk powder, hazelnuts (4%), emulsifier (soy lecithin), "
@@ -21,6 +21,7 @@ SPANISH_LIST = (
     "SABORIZANTE ARTIFICIAL, METABISULFITO DE SODIO Y TARTRAZINA. PUEDE CONTENER CACAHUATE Y NUEZ."
 )
 ENGLISH_PANEL = fill(f"Ingredients: {ENGLISH_LIST} Store in a cool, dry place.", 44)
+SPANISH_PANEL = fill(f"INGREDIENTES: {SPANISH_LIST} HECHO EN CHILE.", 52)
 NUTRITION_TABLE = "Nutrition per 100 g\nEnergy 2010 kJ\nFat 21 g\nCarbohydrate 66 g\nProtein 6 g"
 
 
@@ -45,9 +46,15 @@ def test_reads_rotated_text(engine, degrees):
 
 
 def test_reads_a_long_list_in_capitals_on_a_can(engine):
-    label = render_label(fill(f"INGREDIENTES: {SPANISH_LIST} HECHO EN CHILE.", 52))
+    photo = wrap_around_cylinder(render_label(SPANISH_PANEL))
 
-    assert read_words(engine, wrap_around_cylinder(label)) == split_words(SPANISH_LIST)
+    assert read_words(engine, photo) == split_words(SPANISH_LIST)
+
+
+def test_reads_a_long_list_on_a_creased_bag(engine):
+    photo = crease_image(render_label(SPANISH_PANEL))
+
+    assert read_words(engine, photo) == split_words(SPANISH_LIST)
 
 
 def test_reads_condensed_type(engine):

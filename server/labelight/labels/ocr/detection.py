@@ -3,10 +3,10 @@
 import math
 
 import cv2
-import numpy as np
 from cv2.typing import MatLike
 
 from labelight.labels.geometry import TextCurve
+from labelight.labels.ocr.contrast import normalize_contrast
 from labelight.labels.ocr.models import DETECTION_MODEL, OcrModel
 from labelight.labels.ocr.orientation import estimate_text_angle, rotate_image
 from labelight.labels.ocr.tracing import trace_curves
@@ -34,11 +34,11 @@ class TextDetector:
         return photo, _trace_image_curves(probabilities, photo)
 
     def detect_fine_lines(
-        self, image: MatLike, coarse_curves: list[TextCurve], coarse_pixel_count: int
+        self, image: MatLike, line_height: float, coarse_pixel_count: int
     ) -> list[TextCurve]:
-        """Return the lines of `image`, detected at the scale that suits its small print."""
+        """Return the lines of `image`, detected at the scale that suits `line_height`."""
         scale = max(
-            TARGET_LINE_HEIGHT / _get_small_print_height(coarse_curves),
+            TARGET_LINE_HEIGHT / line_height,
             MIN_FINE_SCALE_RATIO * _get_scale(image, coarse_pixel_count),
         )
         return _trace_image_curves(self._compute_probabilities(image, scale), image)
@@ -49,7 +49,7 @@ class TextDetector:
         size = [math.ceil(side * scale) for side in image.shape[1::-1]]
         input_size = [math.ceil(side / INPUT_SIDE_MULTIPLE) * INPUT_SIDE_MULTIPLE for side in size]
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
-        model_input = cv2.resize(image, input_size, interpolation=interpolation)
+        model_input = normalize_contrast(cv2.resize(image, input_size, interpolation=interpolation))
         return cv2.resize(self._model.run_inference(model_input).squeeze(axis=0), size)
 
 
@@ -69,10 +69,3 @@ def _trace_image_curves(probabilities: MatLike, image: MatLike) -> list[TextCurv
         )
         for curve in trace_curves(probabilities)
     ]
-
-
-def _get_small_print_height(curves: list[TextCurve]) -> float:
-    """Return the line height below which a quarter of the text is printed."""
-    heights = [curve.height for curve in curves]
-    widths = [curve.width for curve in curves]
-    return float(np.quantile(heights, 0.25, weights=widths, method="inverted_cdf"))
