@@ -38,6 +38,9 @@ def test_finds_a_damaged_heading(heading):
         "palm oil. buttermilk, salt, please visit our website for more information.",
         "Haselnüsse aus kontrolliert biologischem Anbau.",
         "agua, sorbato de Contenido energético 120 kcal potasio, pectina, leche, lactasa, fresa.",
+        "agua, Contenido energético 120 kcal leche, sal.",
+        "TOCOFEROLES PARA CONSERVAR LA FRESCURA Y SOYA.",
+        "oats. gluten-free flour. milk.",
         "agua, sucralosa (7 mg/100 g), benzoato de sodio 10 mg, leche.",
         "milk, cultures (L. bulgaricus, S. thermophilus), Yellow No. 5.",
     ],
@@ -62,6 +65,12 @@ def test_finds_a_list_without_a_heading():
     assert extract_from_page(page) == (
         "Sugar, cocoa butter, cream (contains milk), almonds, vanilla extract."
     )
+
+
+def test_finds_a_list_without_a_heading_whose_commas_are_misread():
+    page = "Harina de trigo. grasa vegetal. suero de leche. azúcar. sal."
+
+    assert extract_from_page(page) == page
 
 
 def test_accepts_one_ingredient_in_a_narrow_crop():

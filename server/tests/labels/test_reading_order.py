@@ -60,6 +60,33 @@ def test_keeps_the_rest_of_a_list_in_a_second_column():
     )
 
 
+def test_joins_the_rows_that_a_streak_of_glare_cuts():
+    page = """
+        Ingredientes: harin   e trigo, grasa
+        vegetal, azúcar, ja   be de glucosa,
+        sal yodada, lecitin   e soya y cocoa.
+        Puede contener traz    de huevo.
+    """
+
+    assert extract_from_page(page) == (
+        "harin e trigo, grasa vegetal, azúcar, ja be de glucosa, sal yodada, lecitin e soya y "
+        "cocoa. Puede contener traz de huevo."
+    )
+
+
+def test_separates_misread_translations_that_are_side_by_side():
+    page = """
+        Ingredients: oats, sugr   Zutaten: Hafer, Zucker,
+        wheat flour, salt, cocao  Weizenmel, Salz, Kakao,
+        skimmed milk, hazelnts    Magermlch, Haselnüsse,
+        sunflower oil, honey.     Sonnenblumenöl, Honig.
+    """
+
+    assert extract_from_page(page) == (
+        "oats, sugr wheat flour, salt, cocao skimmed milk, hazelnts sunflower oil, honey."
+    )
+
+
 @pytest.mark.parametrize(
     ("rows", "expected"),
     [

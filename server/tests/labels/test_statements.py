@@ -14,6 +14,10 @@ STATEMENTS = [
     "PUEDE CONTENER TRAZAS DE CACAHUATE.",
     "NTIENE LECHE Y SOYA.",
     "ELABORADO EN EQUIPO QUE TAMBIÉN PROCESA NUEZ.",
+    "Se elabora en una planta donde se utilizan moluscos.",
+    "Posible presencia de apio.",
+    "CONTIENELECHE.",
+    "Allergènes lupin.",
     "Fabriqué dans un atelier qui utilise du lait.",
     "Ne convient pas aux personnes allergiques au lait.",
     "Traces éventuelles de céleri.",
@@ -77,6 +81,21 @@ def test_keeps_a_statement_that_is_legible_only_in_a_translation():
         "wheat flour, sugar, butter, raisins, cinnamon. Contains wheat and milk. "
         "Peut contenir des arachides."
     )
+
+
+def test_keeps_the_translation_of_a_truncated_statement():
+    page = """
+        Ingredients: wheat flour, sugar, butter, raisins. May contain egg, pe
+        Ingrédients : farine de blé, sucre. Peut contenir des œufs, des arachides, du soja.
+    """
+
+    assert extract_from_page(page).endswith("Peut contenir des œufs, des arachides, du soja.")
+
+
+def test_keeps_an_enumeration_in_unknown_wording_after_the_list():
+    statement = "Please note that our staff also work with egg, mustard and sesame."
+
+    assert extract_from_page(f"Ingredients: rice. {statement}") == f"rice. {statement}"
 
 
 @pytest.mark.parametrize(

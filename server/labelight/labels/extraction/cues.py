@@ -13,6 +13,9 @@ from pathlib import Path
 from labelight.labels.vocabulary import fold_text
 
 CUES_DIRECTORY = Path(__file__).parent.parent / "data" / "cues"
+WORD_END = "(?<![a-z])|(?![a-z])"
+# A long word of a statement also counts when the space after it is missing: "CONTIENELECHE".
+LONG_WORD_END = "(?<=[a-z]{8})"
 
 
 class CueType(StrEnum):
@@ -44,8 +47,10 @@ def load_phrases(cue_type: CueType) -> list[str]:
 @cache
 def _compile_pattern(cue_type: CueType) -> re.Pattern[str]:
     alternatives = "|".join(phrase.replace(" ", r"\s*") for phrase in load_phrases(cue_type))
+    is_statement = cue_type in (CueType.CONTAINS, CueType.MAY_CONTAIN)
+    end = f"{WORD_END}|{LONG_WORD_END}" if is_statement else WORD_END
     # The lookahead lets matches overlap.
-    return re.compile(rf"(?<![a-z])(?=({alternatives})(?:(?<![a-z])|(?![a-z])))")
+    return re.compile(rf"(?<![a-z])(?=({alternatives})(?:{end}))")
 
 
 def find_cues(cue_type: CueType, text: str) -> list[range]:

@@ -11,6 +11,7 @@ from labelight.labels.vocabulary import WORD_PATTERN, count_letters, fold_text
 MAX_ERROR_RATE = 0.25
 MAX_ERROR_RATE_BEFORE_COLON = 0.45
 LIST_SAMPLE_LENGTH = 50
+MAX_LIST_PROSE_SHARE = 0.25
 MIN_TRUNCATED_LENGTH = 5
 # A colon, optionally after a note in brackets: "Ingredients (INCI):".
 COLON_PATTERN = re.compile(r"\s*(\([^()]{1,20}\)\s*)?[:;]")
@@ -48,7 +49,9 @@ def _is_heading_position(paragraph: str, word: re.Match[str]) -> bool:
     if SENTENCE_START_PATTERN.search(paragraph[: word.start()]):
         return True
     following = paragraph[word.end() :][:LIST_SAMPLE_LENGTH]
-    is_before_list = "," in following[2:] and count_letters(following).prose == 0
+    is_before_list = (
+        "," in following[2:] and count_letters(following).prose_share <= MAX_LIST_PROSE_SHARE
+    )
     return paragraph[word.start()].isupper() and is_before_list
 
 

@@ -6,12 +6,8 @@ without a heading needs strong evidence.
 
 from statistics import fmean
 
-from labelight.labels.extraction.passages import (
-    MIN_CERTAIN_SHARE,
-    SEPARATOR_PATTERN,
-    Passage,
-    PassageType,
-)
+from labelight.labels.extraction.list_text import MIN_CERTAIN_SHARE, split_items
+from labelight.labels.extraction.passages import Passage, PassageType
 from labelight.labels.extraction.sentences import Sentence, SentenceType
 from labelight.labels.vocabulary import count_letters
 
@@ -55,7 +51,7 @@ def _has_list_evidence(passage: Passage, photo_text_length: int) -> bool:
     if passage.heading:
         letters = count_letters(passage.text)
         return letters.ingredient > 0 or letters.unknown > letters.prose
-    item_count = len(SEPARATOR_PATTERN.split(passage.text))
+    item_count = len(split_items(passage.text))
     is_crop = len(passage.text) >= MIN_CROP_TEXT_SHARE * photo_text_length
     has_short_items = len(passage.text.split()) <= MAX_WORDS_PER_ITEM * item_count
     return has_short_items and (item_count >= MIN_ITEM_COUNT or is_crop)

@@ -5,7 +5,7 @@ from labelight.labels.extraction.sentences import is_nutrition_text
 from labelight.labels.geometry import (
     TextCurve,
     TextLine,
-    join_curves,
+    join_lines,
     measure_offset,
     measure_overlap,
 )
@@ -27,16 +27,15 @@ def join_rows(lines: list[TextLine]) -> list[TextLine]:
     """Return `lines` with the widely spaced words of justified text joined into one line."""
     rows = sorted(lines, key=lambda line: float(line.curve.ys.mean()))
     for row in list(rows):
-        neighbour = _find_right_neighbour(row, rows) if row in rows else None
+        neighbour = find_right_neighbour(row, rows) if row in rows else None
         if neighbour and _is_same_row(row, neighbour, rows):
-            curve = join_curves([row.curve, neighbour.curve])
-            rows[rows.index(row)] = TextLine(f"{row.text} {neighbour.text}", curve)
+            rows[rows.index(row)] = join_lines(row, neighbour)
             rows.remove(neighbour)
     # A joined row can span the gaps of the rows above and below it, which then join too.
     return rows if len(rows) == len(lines) else join_rows(rows)
 
 
-def _find_right_neighbour(row: TextLine, rows: list[TextLine]) -> TextLine | None:
+def find_right_neighbour(row: TextLine, rows: list[TextLine]) -> TextLine | None:
     curve = row.curve
     candidates = [
         other

@@ -1,18 +1,14 @@
 """Chooses the passages that make up the response, in one language."""
 
 from labelight.labels.extraction.blocks import build_blocks
-from labelight.labels.extraction.cues import CueType
+from labelight.labels.extraction.glare import join_rows_across_glare
+from labelight.labels.extraction.list_text import is_long_list
 from labelight.labels.extraction.main_list import choose_main_list, find_cropped_list
 from labelight.labels.extraction.paragraphs import split_paragraphs
-from labelight.labels.extraction.passages import (
-    Passage,
-    PassageType,
-    find_passages,
-    find_trailing_statement,
-    is_long_list,
-)
+from labelight.labels.extraction.passages import Passage, PassageType, find_passages
 from labelight.labels.extraction.rows import join_rows
-from labelight.labels.extraction.sentences import find_statement_cues, split_sentences
+from labelight.labels.extraction.sentences import split_sentences
+from labelight.labels.extraction.statements import select_statements
 from labelight.labels.geometry import TextLine
 
 
@@ -23,7 +19,7 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     """
     blocks = [
         [sentence for text in split_paragraphs(block) for sentence in split_sentences(text)]
-        for block in build_blocks(join_rows(lines))
+        for block in build_blocks(join_rows_across_glare(join_rows(lines)))
     ]
     passages = [passage for block in blocks for passage in find_passages(block) if passage.text]
     statements = [passage for passage in passages if passage.type is PassageType.STATEMENT]
@@ -32,13 +28,8 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     if main_list is None:
         return ""
     selected = _select_lists(lists, main_list)
-    statements += [
-        statement
-        for passage in lists
-        if passage not in selected
-        and (statement := find_trailing_statement(passage, main_list.languages))
-    ]
-    selected += _select_statements(statements, main_list.languages)
+    other_lists = [passage for passage in lists if passage not in selected]
+    selected += select_statements(statements, other_lists, main_list.languages)
     return _join_texts(list(dict.fromkeys(passage.text for passage in selected)))
 
 
@@ -55,27 +46,6 @@ def _select_lists(lists: list[Passage], main_list: Passage) -> list[Passage]:
         )
     ]
     return sorted(selected, key=lambda passage: passage.type is PassageType.LIST_WITHOUT_HEADING)
-
-
-def _select_statements(statements: list[Passage], languages: set[str]) -> list[Passage]:
-    """Drop a statement in another language only if one of its type is in the list's `languages`."""
-    native = [passage for passage in statements if passage.languages <= languages]
-    native_types = {cue_type for passage in native for cue_type in _get_statement_types(passage)}
-    return [
-        passage
-        for passage in statements
-        if passage.languages & languages or not _get_statement_types(passage) <= native_types
-    ]
-
-
-def _get_statement_types(statement: Passage) -> set[CueType]:
-    # "May contain" also matches "contain". Both end at the same index, where the later type wins.
-    type_by_end = {
-        cue.stop: cue_type
-        for cue_type in (CueType.CONTAINS, CueType.MAY_CONTAIN)
-        for cue in find_statement_cues(statement.text, cue_type)
-    }
-    return set(type_by_end.values())
 
 
 def _join_texts(texts: list[str]) -> str:

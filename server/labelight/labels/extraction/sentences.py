@@ -13,6 +13,7 @@ SENTENCE_END_PATTERN = re.compile(r"""(?<![ .][A-Za-z])\.["”]?\s*(?=[^\d\s,;:.
 BRACKETS_PATTERN = re.compile(r"[(\[][^()\[\].]*[)\]]")
 AMOUNT_PATTERN = re.compile(r"[^\d,;(]{0,20}\d[\d.,]*\s*(m?g|kcal|kj)\b", re.IGNORECASE)
 MIN_NUTRITION_SHARE = 0.45
+SENTENCE_START_CUES = (CueType.CONTAINS, CueType.MAY_CONTAIN, CueType.SECTION)
 
 
 class SentenceType(Enum):
@@ -30,13 +31,17 @@ class Sentence:
     type: SentenceType
     starts_paragraph: bool = False
 
+    @property
+    def is_terminated(self) -> bool:
+        return self.text.endswith(".")
+
 
 def split_sentences(paragraph: str) -> list[Sentence]:
     headings = find_headings(paragraph)
     boundaries = {
         0,
         len(paragraph),
-        *(match.end() for match in SENTENCE_END_PATTERN.finditer(paragraph)),
+        *_find_sentence_starts(paragraph),
         *(index for heading in headings for index in (heading.start, heading.stop)),
         *_find_section_starts(paragraph),
     }
@@ -75,6 +80,17 @@ def is_nutrition_text(text: str) -> bool:
 def is_bracketed(text: str, index: int) -> bool:
     pairs = (range(*match.span()) for match in BRACKETS_PATTERN.finditer(text))
     return text[:index].endswith("(") or any(index in pair for pair in pairs)
+
+
+def _find_sentence_starts(paragraph: str) -> list[int]:
+    """Before a lower-case word that starts no cue, a full stop is a misread comma."""
+    starts = [match.end() for match in SENTENCE_END_PATTERN.finditer(paragraph)]
+    return [
+        start
+        for start in starts
+        if not paragraph[start].islower()
+        or any(match_cue(cue_type, paragraph[start:]) for cue_type in SENTENCE_START_CUES)
+    ]
 
 
 def _find_section_starts(paragraph: str) -> list[int]:
