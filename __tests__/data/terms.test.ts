@@ -78,3 +78,13 @@ describe.each(LANGUAGE_TERMS)('term file $code', language => {
     );
   });
 });
+
+describe('NOVA markers', () => {
+  it('has no comma in a name, because reasons are joined with commas', () => {
+    const names = Object.values(NOVA_MARKERS).flatMap(({ name }) =>
+      Object.values(name),
+    );
+
+    expect(names.filter(name => name.includes(','))).toEqual([]);
+  });
+});
