@@ -12,6 +12,8 @@ import { getTermIndex } from '../terms/termIndex';
 import { startsIngredient } from './boundaries';
 import { cleanText } from './cleanText';
 import { foldCharacters } from './foldCharacters';
+import { isGarbledInciList } from './isGarbledInciList';
+import type { ListContext } from './isInOwnLanguage';
 import { isTruncated } from './isTruncated';
 import { markPresence } from './markPresence';
 import { matchTerms } from './matchTerms';
@@ -60,12 +62,12 @@ function markDerivatives(
 
 function getStatus(
   text: string,
-  words: readonly Word[],
   matches: readonly TermMatch[],
-  { languageHint, isName }: ParseOptions,
+  { words, kind, languageHint, isName }: ListContext,
 ): IngredientListStatus {
   if (text === '') return 'missing';
   if (isName || isTruncated(text, words, matches)) return 'unrecognised';
+  if (kind === 'cosmetic' && isGarbledInciList(words)) return 'unrecognised';
   return isRecognisedList(words, matches, languageHint)
     ? 'recognised'
     : 'unrecognised';
@@ -84,12 +86,8 @@ export function parseIngredientList(
   const literalWords = readWords(lexicon, foldedText);
   const words = isName ? literalWords : repairWords(lexicon, literalWords);
   const kind = options.kind ?? (isInciList(words) ? 'cosmetic' : 'food');
-  const matches = selectMatches(matchTerms(termIndex, words, kind), {
-    words,
-    kind,
-    languageHint,
-    isName,
-  });
+  const context = { words, kind, languageHint, isName };
+  const matches = selectMatches(matchTerms(termIndex, words, kind), context);
   markPresence(words, matches);
   markDerivatives(words, matches);
 
@@ -104,7 +102,7 @@ export function parseIngredientList(
     status:
       rawText.length > MAX_INGREDIENTS_LENGTH
         ? 'too_long'
-        : getStatus(text, words, matches, options),
+        : getStatus(text, matches, context),
     kind,
     words,
     matches,

@@ -1,6 +1,7 @@
 import type { Boundary, Word } from '../../types/ingredientList.type';
 import type { LexiconEntry } from '../../types/term.type';
 import {
+  addCommonNameLanguage,
   ANY_LANGUAGE_MASK,
   COMPOUND_LANGUAGE_MASK,
   detectLanguageMask,
@@ -119,7 +120,9 @@ export function repairWords(lexicon: Lexicon, words: Word[]): Word[] {
     repairWord(
       lexicon,
       word,
-      detectLanguageMask(getSurroundingWords(words, index)),
+      addCommonNameLanguage(
+        detectLanguageMask(getSurroundingWords(words, index)),
+      ),
     ),
   );
 }

@@ -52,6 +52,13 @@ export function detectLanguageMask(words: readonly Word[]): number {
   return bestMask;
 }
 
+/** Adds English to a mask that has INCI, which takes its common names from English. */
+export function addCommonNameLanguage(languageMask: number): number {
+  return languageMask & getLanguageBit('inci')
+    ? languageMask | getLanguageBit('en')
+    : languageMask;
+}
+
 /** The words that decide the language at `index`, since a text can have several. */
 export function getSurroundingWords(
   words: readonly Word[],
