@@ -54,8 +54,9 @@ export function classifyBoundary(
   if (gap === ' (') return 'open';
   if (isDecimalMark(gap, previous.token.word, text)) return 'none';
 
-  // "Mono - and diglycerides" has a suspended hyphen.
-  if (gap === ' - ' && hasClass(previous, 'prefix')) return 'none';
+  // "Mono - and diglycerides" has a suspended hyphen, and "FD&C" is one name.
+  if ((gap === ' - ' || gap === '&') && hasClass(previous, 'prefix'))
+    return 'none';
 
   const isAbbreviated =
     gap.startsWith('.') && hasClass(previous, 'abbreviation');

@@ -5,7 +5,8 @@ const LIGATURE = /[ßœæ]/g;
 const LIGATURE_LETTERS: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae' };
 const LIGATURES = Object.keys(LIGATURE_LETTERS);
 
-const foldedCharacters: Record<string, string> = {};
+/** A cache of `foldText`, seeded with the letters that Unicode does not decompose. */
+const foldedCharacters: Record<string, string> = { ł: 'l', Ł: 'l' };
 
 function foldCharacter(character: string): string {
   const folded = (foldedCharacters[character] ??= foldText(character));

@@ -27,9 +27,11 @@ function isBrokenWord(
   const joined = left.token.word + right.token.word;
   if (joined.length < MIN_JOINED_LENGTH || joined.length > MAX_JOINED_LENGTH)
     return false;
+  // "Weizen- und Roggenmehl" and "schaal- en weekdieren" have a suspended hyphen.
+  const isSuspended = gap !== '-' && hasClass(right, 'and');
+  if (isSuspended && areBothKnown) return false;
   if (findEntry(lexicon, joined, ANY_LANGUAGE_MASK)) return true;
-  // "Weizen- und Roggenmehl" has a suspended hyphen.
-  if (!isHyphenated || gap === '-' || hasClass(right, 'and')) return false;
+  if (!isHyphenated || gap === '-' || isSuspended) return false;
   return (
     (gap === '-\n' && !areBothKnown) ||
     splitCompound(lexicon, joined, COMPOUND_LANGUAGE_MASK) !== null

@@ -16,17 +16,24 @@ const LINKING_ELEMENTS = ['s', 'n', 'e', 'en', 'er', 'es'];
 /** Shorter words occur by chance inside unrelated words. */
 const MIN_EMBEDDED_LENGTH = 6;
 const MIN_EMBEDDED_COMPOUND_LENGTH = 4;
+const CONNECTIVE_MASK = CLASS_BITS.and | CLASS_BITS.of | CLASS_BITS.link;
 
-/** A word of one or two letters is a part only if its term file allows that. */
+/**
+ * A word of one or two letters is a part only if a term file allows that. A
+ * connective such as "en" can lose its spaces, but is never part of a compound.
+ */
 function canBePart(
   entry: LexiconEntry | null | undefined,
   languageMask: number,
 ): entry is LexiconEntry {
   if (!entry || !(entry.languageMask & languageMask)) return false;
-  return (
-    entry.word.length >= AFFIX_LENGTH ||
-    (entry.classMask & CLASS_BITS.short_part) !== 0
-  );
+  if (entry.word.length >= AFFIX_LENGTH) return true;
+  if (
+    languageMask & COMPOUND_LANGUAGE_MASK &&
+    entry.classMask & CONNECTIVE_MASK
+  )
+    return false;
+  return (entry.classMask & CLASS_BITS.short_part) !== 0;
 }
 
 function findLeadingParts(
@@ -134,6 +141,18 @@ function findEmbeddedWord(
   );
 }
 
+/** A word of the class `affix` at `index`, when the context has no other language: "vis" in "viskroket". */
+function findAffixWord(
+  lexicon: Lexicon,
+  text: string,
+  index: number,
+  languageMask: number,
+): LexiconEntry | undefined {
+  const entry = lexicon.entries.get(text.slice(index, index + AFFIX_LENGTH));
+  if (!entry || languageMask & ~entry.languageMask) return undefined;
+  return entry.classMask & CLASS_BITS.affix ? entry : undefined;
+}
+
 /** The known words inside `text`, with `null` for each run of other letters. */
 export function findEmbeddedWords(
   lexicon: Lexicon,
@@ -145,9 +164,11 @@ export function findEmbeddedWords(
   let index = 0;
   while (index < text.length) {
     const fits = index + minLength <= text.length;
-    const entry = fits
+    let entry = fits
       ? findEmbeddedWord(lexicon, text, index, languageMask)
       : undefined;
+    if (index === 0 || index === text.length - AFFIX_LENGTH)
+      entry ??= findAffixWord(lexicon, text, index, languageMask);
     if (entry || parts[parts.length - 1] !== null) parts.push(entry ?? null);
     index += entry?.word.length ?? 1;
   }

@@ -1,5 +1,4 @@
 import { LANGUAGE_TERMS } from '../../data/terms';
-import { foldText } from '../../helpers/text.helper';
 import type {
   LanguageTerms,
   TermCategory,
@@ -7,7 +6,7 @@ import type {
   TermMeaning,
   TrieNode,
 } from '../../types/term.type';
-import { expandLigatures } from '../parser/foldCharacters';
+import { expandLigatures, foldCharacters } from '../parser/foldCharacters';
 import { getLanguageBit } from './languages';
 import {
   addEnding,
@@ -39,7 +38,7 @@ let termIndex: TermIndex | null = null;
 
 export function splitTermLines(lines: TermLines): string[] {
   if (lines.length === 0) return [];
-  return expandLigatures(foldText(lines.join(', '))).split(', ');
+  return expandLigatures(foldCharacters(lines.join(', '))).split(', ');
 }
 
 /** The classes that a word gets from being part of a term. */

@@ -3,6 +3,7 @@ import type { Word } from '../../types/ingredientList.type';
 /** The word classes that the code reads. The term files define others for patterns. */
 const CLASS_NAMES = [
   'abbreviation',
+  'affix',
   'alert',
   'allergen_name',
   'and',
