@@ -51,7 +51,7 @@ describe('parseIngredientList', () => {
     'Energy 200 kcal, fat 3 g, sugars 4 g, protein 2 g, salt 0.1 g',
     'Sugar, zzkqk, wrrpl, frnoo',
     'Sugar, cocoa, ...',
-    'Tarwebloem, suiker, water, glucose, aroma',
+    'Vetemjöl, socker, salt, glucose, aroma',
     'Farina de blat, sucre, sal, aigua',
     'Sugar, cocoa 小麦粉、卵、乳',
   ])('does not recognise %s', text => {
@@ -60,13 +60,13 @@ describe('parseIngredientList', () => {
 
   it('reads English text under a wrong language code', () => {
     expect(
-      parseIngredientList('Wheat flour, sugar', { languageHint: 'pl' }).status,
+      parseIngredientList('Wheat flour, sugar', { languageHint: 'hr' }).status,
     ).toBe('recognised');
   });
 
   it('does not take cognates for a list when the language code is unreadable', () => {
     expect(
-      parseIngredientList('Ananas 60%, sok, ananas', { languageHint: 'pl' })
+      parseIngredientList('Ananas 60%, mehu, ananas', { languageHint: 'fi' })
         .status,
     ).toBe('unrecognised');
   });

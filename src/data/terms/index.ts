@@ -5,11 +5,18 @@ import es from './es.json';
 import fr from './fr.json';
 import inci from './inci.json';
 import it from './it.json';
+import nl from './nl.json';
+import bg from './partial/bg.json';
 import ca from './partial/ca.json';
-import nl from './partial/nl.json';
+import cs from './partial/cs.json';
+import fi from './partial/fi.json';
+import hr from './partial/hr.json';
+import hu from './partial/hu.json';
 import nordic from './partial/nordic.json';
 import other from './partial/other.json';
+import ro from './partial/ro.json';
 import th from './partial/th.json';
+import pl from './pl.json';
 import pt from './pt.json';
 
 export const LANGUAGE_TERMS: readonly LanguageTerms[] = [
@@ -19,10 +26,17 @@ export const LANGUAGE_TERMS: readonly LanguageTerms[] = [
   de,
   it,
   pt,
-  inci,
   nl,
+  pl,
+  inci,
+  bg,
   ca,
+  cs,
+  fi,
+  hr,
+  hu,
   nordic,
+  ro,
   th,
   other,
 ];
