@@ -34,3 +34,20 @@ def test_names_an_invalid_file_and_reads_the_others(tmp_path):
     assert result.exit_code == 1
     assert "notes.txt: The photo is not a complete JPEG" in result.stderr
     assert json.loads(result.stdout)["file"] == "oats.jpg"
+
+
+def test_names_a_missing_file():
+    result = CliRunner().invoke(cli, ["read-label", "missing.jpg"])
+
+    assert result.exit_code == 1
+    assert "missing.jpg: No such file" in result.stderr
+
+
+def test_finds_a_photo_relative_to_the_directory_of_the_shell(tmp_path, monkeypatch):
+    (tmp_path / "server").mkdir()
+    monkeypatch.chdir("server")
+    monkeypatch.setenv("PWD", str(tmp_path))
+
+    result = CliRunner().invoke(cli, ["read-label", "oats.jpg"])
+
+    assert json.loads(result.stdout) == {"file": "oats.jpg", "ingredientsText": "oats, honey."}
