@@ -27,6 +27,14 @@ test('corrected text changes the alerts', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Milk: butter/);
 });
 
+test('an undetected allergen comes with a warning that words can be missed', async () => {
+  await openLabelText();
+  await pressButton('Back');
+  expect(
+    await screen.findByText(/photo: milk. Words can be missed/),
+  ).toBeOnTheScreen();
+});
+
 test('a food can be switched to a cosmetic', async () => {
   await openLabelText();
   await pressControl('radio', 'Cosmetic');

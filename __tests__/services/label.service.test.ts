@@ -1,4 +1,5 @@
 import axios, { AxiosError, type AxiosResponse } from 'axios';
+import { createObservable } from '../../src/helpers/observable.helper';
 import { createLabelService } from '../../src/services/label.service';
 
 const PHOTO = { uri: 'file:///label.jpg', width: 4000, height: 3000 };
@@ -30,12 +31,23 @@ function createService() {
   const encodeJpeg = jest.fn().mockResolvedValue(buildFile(1000));
   const service = createLabelService({
     photos: { encodeJpeg, pickPhoto: jest.fn() },
+    locale: createObservable({
+      language: 'es',
+      countryCode: 'ES',
+      formatTag: 'es-ES',
+    } as const),
     serverClient: axios.create({ adapter }),
   });
   const readLabel = (signal = new AbortController().signal) =>
     service.readLabel(PHOTO, REGION, signal);
   return { adapter, encodeJpeg, readLabel };
 }
+
+test("sends the app's language", async () => {
+  const { adapter, readLabel } = createService();
+  await readLabel();
+  expect(adapter.mock.lastCall[0].params).toEqual({ language: 'es' });
+});
 
 test('returns the recognised text', async () => {
   expect(await createService().readLabel()).toEqual({

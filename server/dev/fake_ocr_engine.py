@@ -2,6 +2,8 @@
 
 from PIL.Image import Image
 
+from labelight.schemas import Language
+
 FAKE_INGREDIENTS_TEXT = (
     "Wheat flour, sugar, palm oil, skimmed milk powder, emulsifier (soy lecithin), salt. "
     "May contain peanuts."
@@ -9,5 +11,5 @@ FAKE_INGREDIENTS_TEXT = (
 
 
 class FakeOcrEngine:
-    def read_ingredients(self, _photo: Image, /) -> str:
+    def read_ingredients(self, _photo: Image, _language: Language, /) -> str:
         return FAKE_INGREDIENTS_TEXT

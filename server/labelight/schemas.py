@@ -1,10 +1,13 @@
 """The base class and field types of all request and response bodies."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, PlainSerializer
 from pydantic.alias_generators import to_camel
+
+Language = Literal["en", "es"]
+DEFAULT_LANGUAGE: Language = "en"
 
 
 class Schema(BaseModel):

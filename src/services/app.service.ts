@@ -107,7 +107,7 @@ export async function createAppServices(
     calendar,
     entitlements,
     labels: createLabelService({
-      photos: device.photos,
+      ...device,
       serverClient: userData.serverClient,
     }),
     onboarding,

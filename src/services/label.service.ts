@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { classifyRequestError } from '../helpers/requestError.helper';
 import { getServerErrorCode } from '../helpers/serverError.helper';
 import type {
+  AppDependencies,
   CropRegion,
   JpegFile,
   JpegOptions,
   Photo,
-  PhotoAdapter,
 } from '../types/device.type';
 
 const MAX_PHOTO_BYTES = 4_000_000;
@@ -43,8 +43,7 @@ export interface LabelService {
   ): Promise<LabelReading | null>;
 }
 
-interface Dependencies {
-  photos: PhotoAdapter;
+interface Dependencies extends Pick<AppDependencies, 'photos' | 'locale'> {
   serverClient: AxiosInstance;
 }
 
@@ -59,6 +58,7 @@ function toFailedReading(error: unknown): LabelReading | null {
 
 export function createLabelService({
   photos,
+  locale,
   serverClient,
 }: Dependencies): LabelService {
   async function encodePhoto(
@@ -79,6 +79,7 @@ export function createLabelService({
     const form = new FormData();
     file.appendToForm(form, 'photo');
     const response = await serverClient.postForm('/labels', form, {
+      params: { language: locale.getValue().language },
       signal,
       timeout: UPLOAD_TIMEOUT_MS,
     });

@@ -134,7 +134,7 @@ describe('unknown allergens', () => {
 
   it('alerts from a list in a partly known language', () => {
     expect(
-      readAlerts('Tarwebloem, suiker, cacaoboter, eieren. Kan melk bevatten.'),
+      readAlerts('Vetemjöl, socker, ägg. Kan innehålla spår av mjölk.'),
     ).toEqual({ contains: ['eggs', 'gluten'], mayContain: ['milk'] });
   });
 

@@ -7,8 +7,8 @@ from email.utils import formatdate, make_msgid, parseaddr
 import aiosmtplib
 
 from labelight.accounts.codes import CODE_LIFETIME_MINUTES
-from labelight.accounts.schemas import Language
 from labelight.errors import ApiError, ErrorCode
+from labelight.schemas import Language
 from labelight.settings import ApiSettings
 
 logger = logging.getLogger(__name__)

@@ -1,12 +1,10 @@
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from email_validator import validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from labelight.schemas import Schema
-
-Language = Literal["en", "es"]
+from labelight.schemas import DEFAULT_LANGUAGE, Language, Schema
 
 
 def normalize_email(email: str) -> str:
@@ -31,7 +29,7 @@ EmailAddress = Annotated[
 
 class CodeRequest(Schema):
     email: EmailAddress
-    language: Language = "en"
+    language: Language = DEFAULT_LANGUAGE
 
 
 class VerifyRequest(Schema):

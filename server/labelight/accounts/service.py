@@ -9,11 +9,12 @@ from labelight.accounts import codes, tokens
 from labelight.accounts.emails import send_code_email
 from labelight.accounts.hashing import compute_keyed_hash
 from labelight.accounts.models import SessionToken, SignInCode, User
-from labelight.accounts.schemas import Language, VerifyResponse
+from labelight.accounts.schemas import VerifyResponse
 from labelight.accounts.tokens import AuthenticatedUser
 from labelight.errors import ApiError
 from labelight.notifications import publish_change
 from labelight.rate_limits import RateLimit, decrement_counter, delete_counters, enforce_rate_limit
+from labelight.schemas import Language
 from labelight.settings import ApiSettings
 
 

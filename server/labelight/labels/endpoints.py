@@ -12,6 +12,7 @@ from labelight.labels.pool import ReaderPool
 from labelight.labels.schemas import LabelResponse
 from labelight.labels.upload import MAX_PHOTO_BYTES, MEDIA_TYPE, PHOTO_FIELD, receive_photo
 from labelight.rate_limits import RateLimit, decrement_counter, enforce_rate_limit
+from labelight.schemas import DEFAULT_LANGUAGE, Language
 
 LABEL_RATE_LIMIT = RateLimit("labels_per_user", max_requests=60, window=timedelta(hours=1))
 
@@ -55,12 +56,13 @@ async def read_label(
     user: PremiumUser,
     session: DatabaseSession,
     pool: Annotated[ReaderPool, Depends(get_reader_pool)],
+    language: Language = DEFAULT_LANGUAGE,
 ) -> LabelResponse:
-    """Read the ingredient list from a photo. The photo is not stored."""
+    """Read the ingredient list from a photo, preferably in `language`. The photo is not stored."""
     await enforce_rate_limit(session, LABEL_RATE_LIMIT, str(user.id))
     content = await receive_photo(request)
     try:
-        return LabelResponse(ingredients_text=await pool.read_ingredients(content))
+        return LabelResponse(ingredients_text=await pool.read_ingredients(content, language))
     except ApiError as error:
         if error.code is ErrorCode.READER_BUSY:
             await decrement_counter(session, LABEL_RATE_LIMIT, str(user.id))

@@ -23,5 +23,5 @@ def build_lines(page, curvature=0.0):
     return lines
 
 
-def extract_from_page(page, aspect_ratio=1.0, curvature=0.0):
-    return extract_ingredients(build_lines(page, curvature), aspect_ratio)
+def extract_from_page(page, aspect_ratio=1.0, curvature=0.0, language="en"):
+    return extract_ingredients(build_lines(page, curvature), aspect_ratio, language)

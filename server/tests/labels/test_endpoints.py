@@ -27,7 +27,7 @@ class BlockingEngine:
         self.has_started = threading.Event()
         self.can_finish = threading.Event()
 
-    def read_ingredients(self, photo):
+    def read_ingredients(self, photo, language):
         self.has_started.set()
         self.can_finish.wait(timeout=30)
         return "Water."

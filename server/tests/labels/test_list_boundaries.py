@@ -105,6 +105,19 @@ def test_returns_one_translation():
     assert extract_from_page(page) == "durum wheat semolina. May contain traces of egg."
 
 
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [("en", "wheat flour, sugar, cream, salt."), ("es", "harina de trigo, azúcar, nata, sal.")],
+)
+def test_prefers_the_translation_in_the_requested_language(language, expected):
+    page = """
+        Ingredients: wheat flour, sugar, cream, salt.
+        Ingredientes: harina de trigo, azúcar, nata, sal.
+    """
+
+    assert extract_from_page(page, language=language) == expected
+
+
 def test_prefers_a_complete_translation_to_a_truncated_one():
     page = """
         Ingrédients : farine de blé, sucre, beurre, noisettes, sel.

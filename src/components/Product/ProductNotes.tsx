@@ -68,9 +68,14 @@ export default function ProductNotes({
       {undetectedNames.length > 0 && (
         <Banner
           tone="neutral"
-          message={t('notes.notDetected', {
-            names: undetectedNames.join(', '),
-          })}
+          message={t(
+            product.source === 'ai_label'
+              ? 'notes.notDetectedInPhoto'
+              : 'notes.notDetected',
+            {
+              names: undetectedNames.join(', '),
+            },
+          )}
         />
       )}
       {dietNames.length > 0 && (

@@ -10,9 +10,11 @@ from labelight.labels.extraction.list_text import MIN_CERTAIN_SHARE, split_items
 from labelight.labels.extraction.passages import Passage, PassageType
 from labelight.labels.extraction.sentences import Sentence, SentenceType
 from labelight.labels.vocabulary import count_letters
+from labelight.schemas import Language
 
 # The app's own languages are chosen unless another translation is clearly more complete.
-LANGUAGE_WEIGHTS = {"en": 1.4, "es": 1.3, "other": 0.5}
+LANGUAGE_WEIGHTS = {"en": 1.3, "es": 1.3, "other": 0.5}
+USER_LANGUAGE_WEIGHT = 1.5
 HEADING_WEIGHT = 2
 MIN_ITEM_COUNT = 6
 MAX_WORDS_PER_ITEM = 6
@@ -21,7 +23,9 @@ MIN_CROP_TEXT_SHARE = 0.5
 MIN_CROP_ASPECT_RATIO = 3
 
 
-def choose_main_list(lists: list[Passage], blocks: list[list[Sentence]]) -> Passage | None:
+def choose_main_list(
+    lists: list[Passage], blocks: list[list[Sentence]], language: Language
+) -> Passage | None:
     text_length = sum(
         len(sentence.text)
         for block in blocks
@@ -29,7 +33,8 @@ def choose_main_list(lists: list[Passage], blocks: list[list[Sentence]]) -> Pass
         if sentence.type is not SentenceType.STATEMENT
     )
     candidates = [passage for passage in lists if _has_list_evidence(passage, text_length)]
-    return max(candidates, key=_score_list, default=None)
+    weights = LANGUAGE_WEIGHTS | {language: USER_LANGUAGE_WEIGHT}
+    return max(candidates, key=lambda passage: _score_list(passage, weights), default=None)
 
 
 def find_cropped_list(blocks: list[list[Sentence]], aspect_ratio: float) -> Passage | None:
@@ -57,8 +62,8 @@ def _has_list_evidence(passage: Passage, photo_text_length: int) -> bool:
     return has_short_items and (item_count >= MIN_ITEM_COUNT or is_crop)
 
 
-def _score_list(passage: Passage) -> float:
-    weight = fmean(LANGUAGE_WEIGHTS.get(language, 1) for language in passage.languages)
+def _score_list(passage: Passage, language_weights: dict[str, float]) -> float:
+    weight = fmean(language_weights.get(language, 1) for language in passage.languages)
     if passage.heading:
         weight *= HEADING_WEIGHT
     letters = count_letters(passage.text)

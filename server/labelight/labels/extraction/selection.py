@@ -10,9 +10,10 @@ from labelight.labels.extraction.rows import join_rows
 from labelight.labels.extraction.sentences import split_sentences
 from labelight.labels.extraction.statements import select_statements
 from labelight.labels.geometry import TextLine
+from labelight.schemas import Language
 
 
-def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
+def extract_ingredients(lines: list[TextLine], aspect_ratio: float, language: Language) -> str:
     """Return the ingredient list and its allergen statements, or "" if `lines` have no list.
 
     `aspect_ratio` is the width of the upright photo divided by its height.
@@ -24,7 +25,7 @@ def extract_ingredients(lines: list[TextLine], aspect_ratio: float) -> str:
     passages = [passage for block in blocks for passage in find_passages(block) if passage.text]
     statements = [passage for passage in passages if passage.type is PassageType.STATEMENT]
     lists = [passage for passage in passages if passage.type is not PassageType.STATEMENT]
-    main_list = choose_main_list(lists, blocks) or find_cropped_list(blocks, aspect_ratio)
+    main_list = choose_main_list(lists, blocks, language) or find_cropped_list(blocks, aspect_ratio)
     if main_list is None:
         return ""
     selected = _select_lists(lists, main_list)
