@@ -18,6 +18,7 @@ async function openLabelText() {
   });
   await app.scanBarcode(UNKNOWN_BARCODE);
   await pressButton('Check and correct the text');
+  return app;
 }
 
 test('corrected text changes the alerts', async () => {
@@ -33,6 +34,17 @@ test('an undetected allergen comes with a warning that words can be missed', asy
   expect(
     await screen.findByText(/photo: milk. Words can be missed/),
   ).toBeOnTheScreen();
+});
+
+test('a second correction gives no second pulse for the same product', async () => {
+  const { haptics } = await openLabelText();
+  await fillField('Ingredient list', 'Sugar, butter, salt');
+  await pressButton('Save');
+  await pressButton('Check and correct the text');
+  await fillField('Ingredient list', 'Sugar, cream, salt');
+  await pressButton('Save');
+  await screen.findByText(/Milk: cream/);
+  expect(haptics.pulseCount).toBe(1);
 });
 
 test('a food can be switched to a cosmetic', async () => {
