@@ -4,8 +4,8 @@ import { foldText } from './text.helper';
 export const MAX_COLLECTION_NAME_LENGTH = 40;
 export const MAX_COLLECTIONS = 100;
 export const MAX_MEMBER_NAME_LENGTH = 40;
-/** Not counting the owner. */
 export const MAX_LABEL_NAME_LENGTH = 40;
+/** Not counting the owner. */
 export const MAX_MEMBERS = 5;
 export const MIN_AVOID_TERM_LENGTH = 2;
 export const MAX_AVOID_TERM_LENGTH = 40;

@@ -26,7 +26,6 @@ export function getLightName(
   return t(`light.${kind === 'cosmetic' ? kind : light}`);
 }
 
-/** Whether a conflict is certain (red) rather than precautionary (amber). */
 export function isAllergenInfoUnavailable({
   listStatus,
   uncheckedAllergens,
@@ -34,6 +33,7 @@ export function isAllergenInfoUnavailable({
   return listStatus !== 'recognised' || uncheckedAllergens.length > 0;
 }
 
+/** Whether a conflict is certain (red) rather than precautionary (amber). */
 export function isCertainConflict(conflict: Conflict): boolean {
   return conflict.type !== 'allergen' || conflict.state === 'contains';
 }
