@@ -3,10 +3,12 @@ import { COSMETIC_ICON, LIGHT_STYLES } from '../constants/verdictStyles';
 import {
   getLightName,
   isCertainConflict,
+  listAffectedMembers,
   listConflicts,
 } from '../helpers/verdictText.helper';
 import type { Evaluation } from '../types/evaluation.type';
 import type { ProductSummary } from '../types/product.type';
+import type { Household } from '../types/profile.type';
 import type { TagProps } from './Tag';
 
 export function getLightTag(
@@ -43,6 +45,23 @@ export function getAlertTag(
     icon: 'warning',
     isSolid: true,
   };
+}
+
+/** Like `getAlertTag`, but also names the affected members of `household`. */
+export function getHouseholdAlertTag(
+  t: TFunction,
+  evaluation: Evaluation,
+  household: Household,
+): TagProps | null {
+  const alert = getAlertTag(t, evaluation);
+  const affectedMembers = listAffectedMembers(
+    t,
+    evaluation.conflicts,
+    household,
+  );
+  return alert && affectedMembers
+    ? { ...alert, label: `${alert.label} (${affectedMembers})` }
+    : alert;
 }
 
 function getCosmeticFlagTag(

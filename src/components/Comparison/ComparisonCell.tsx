@@ -4,10 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Criterion } from '../../analysis/compareProducts';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { usePalette } from '../../context/PaletteContext';
-import {
-  getProductName,
-  listAffectedMembers,
-} from '../../helpers/verdictText.helper';
+import { getProductName } from '../../helpers/verdictText.helper';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useLocale } from '../../hooks/useLocale';
 import type { EvaluatedProduct } from '../../types/evaluation.type';
@@ -15,7 +12,7 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Row from '../Row';
 import Tag, { type TagProps } from '../Tag';
-import { getAlertTag, getLightTag } from '../verdictTags';
+import { getHouseholdAlertTag, getLightTag } from '../verdictTags';
 
 interface Props {
   criterion: Criterion;
@@ -37,12 +34,9 @@ export default function ComparisonCell({
 
   function getTag(): TagProps | null {
     if (criterion === 'light') return getLightTag(t, evaluation);
-    const alert = criterion === 'alerts' ? getAlertTag(t, evaluation) : null;
-    const affectedMembers =
-      alert && listAffectedMembers(t, evaluation.conflicts, household);
-    return affectedMembers
-      ? { ...alert, label: `${alert.label} (${affectedMembers})` }
-      : alert;
+    return criterion === 'alerts'
+      ? getHouseholdAlertTag(t, evaluation, household)
+      : null;
   }
 
   function getValueText(): string {

@@ -2,10 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { showToast } from '../../helpers/toast.helper';
-import {
-  getProductName,
-  listAffectedMembers,
-} from '../../helpers/verdictText.helper';
+import { getProductName } from '../../helpers/verdictText.helper';
 import { useEvaluateProduct } from '../../hooks/useEvaluateProduct';
 import { useHousehold } from '../../hooks/useHousehold';
 import type { ResolvedBatch } from '../../services/pendingScanResolver.service';
@@ -14,7 +11,7 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
 import Sheet from '../Sheet';
-import { getAlertTag } from '../verdictTags';
+import { getAlertTag, getHouseholdAlertTag } from '../verdictTags';
 
 /** Resolves pending scans, and names those that conflict with the profile or could not be checked. */
 export default function ResolvedScansNotice(): ReactNode {
@@ -52,22 +49,14 @@ export default function ResolvedScansNotice(): ReactNode {
   }
 
   function renderProduct(product: Product): ReactNode {
-    const evaluation = evaluateProduct(product);
-    const alert = getAlertTag(t, evaluation);
+    const alert = getHouseholdAlertTag(t, evaluateProduct(product), household);
     if (!alert) return null;
-    const affectedMembers = listAffectedMembers(
-      t,
-      evaluation.conflicts,
-      household,
-    );
     return (
       <Banner
         key={product.barcode}
         tone={alert.tone}
         title={getProductName(t, product.barcode, product)}
-        message={
-          affectedMembers ? `${alert.label} (${affectedMembers})` : alert.label
-        }
+        message={alert.label}
       />
     );
   }
