@@ -4,13 +4,12 @@ import {
 } from '../../src/analysis/compareProducts';
 import { evaluateProduct } from '../../src/analysis/evaluateProduct';
 import type { Household } from '../../src/types/profile.type';
+import { buildMember } from '../support/buildMember';
 import { buildProduct } from '../support/buildProduct';
 
 type Fields = Parameters<typeof buildProduct>[0];
 
-const HOUSEHOLD: Household = [
-  { id: 'owner', name: null, allergens: ['milk'], diets: [], avoidTerms: [] },
-];
+const HOUSEHOLD: Household = [buildMember({ allergens: ['milk'] })];
 
 function evaluateFields(fields: Fields) {
   const product = buildProduct(fields);

@@ -1,15 +1,8 @@
 import { selectAlternatives } from '../../src/analysis/selectAlternatives';
 import type { Product } from '../../src/types/product.type';
-import { OWNER_ID, type MemberProfile } from '../../src/types/profile.type';
+import type { MemberProfile } from '../../src/types/profile.type';
+import { buildMember } from '../support/buildMember';
 import { buildProduct } from '../support/buildProduct';
-
-const OWNER: MemberProfile = {
-  id: OWNER_ID,
-  name: null,
-  allergens: [],
-  diets: [],
-  avoidTerms: [],
-};
 
 /** Scores 100 unless `fields` changes it. */
 function buildFood(barcode: string, fields: Partial<Product> = {}) {
@@ -31,8 +24,8 @@ function selectBarcodes(
   product = SCANNED,
 ) {
   const household = [
-    OWNER,
-    { ...OWNER, id: 'child', name: 'Ana', ...member },
+    buildMember(),
+    buildMember({ id: 'child', name: 'Ana', ...member }),
   ] as const;
   return selectAlternatives(product, candidates, household, {
     hasPersonalAlerts: true,

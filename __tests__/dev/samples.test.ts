@@ -7,16 +7,15 @@ import { selectAlternatives } from '../../src/analysis/selectAlternatives';
 import { parseTypedBarcode } from '../../src/helpers/barcode.helper';
 import { createAlternativesService } from '../../src/services/alternatives.service';
 import { createProductService } from '../../src/services/product.service';
-import { OWNER_ID, type Household } from '../../src/types/profile.type';
+import type { Household } from '../../src/types/profile.type';
+import { buildMember } from '../support/buildMember';
 import {
   setUpProductServer,
   SPAIN_LOCALE,
   US_LOCALE,
 } from '../support/setUpProductServer';
 
-const HOUSEHOLD: Household = [
-  { id: OWNER_ID, name: null, allergens: [], diets: [], avoidTerms: [] },
-];
+const HOUSEHOLD: Household = [buildMember()];
 
 const createClient = setUpProductServer();
 

@@ -8,6 +8,17 @@ async function pressButtons(...names: string[]) {
   for (const name of names) await pressButton(name);
 }
 
+function skipToAccountPage() {
+  return pressButtons(
+    'Next',
+    'Next',
+    'Next',
+    'I understand',
+    'Skip',
+    'Continue',
+  );
+}
+
 test('after three slides, the only way forward is to acknowledge the disclaimer', async () => {
   await renderApp({ isFirstLaunch: true });
   await pressButtons('Next', 'Next', 'Next');
@@ -34,14 +45,7 @@ test('the camera step requests the permission', async () => {
     isFirstLaunch: true,
     cameraPermission: 'requestable',
   });
-  await pressButtons(
-    'Next',
-    'Next',
-    'Next',
-    'I understand',
-    'Skip',
-    'Continue',
-  );
+  await skipToAccountPage();
 
   await screen.findByText('Keep it on all your phones');
   expect(camera.permission).toBe('granted');
@@ -59,14 +63,7 @@ test('an allergen chosen in Onboarding is in the profile', async () => {
 
 test('the last step leads to Sign-in', async () => {
   await renderApp({ isFirstLaunch: true });
-  await pressButtons(
-    'Next',
-    'Next',
-    'Next',
-    'I understand',
-    'Skip',
-    'Continue',
-    'Sign in',
-  );
+  await skipToAccountPage();
+  await pressButton('Sign in');
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });

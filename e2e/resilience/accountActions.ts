@@ -23,6 +23,16 @@ export async function signInToNewAccount(phone: Phone): Promise<void> {
   await waitUntilSynced(phone);
 }
 
+/** Ends offline, with the edit in the sync queue. */
+export async function toggleAllergenOffline(
+  phone: Phone,
+  name: string,
+): Promise<void> {
+  await phone.setOffline(true);
+  await getAllergen(phone, name).click();
+  await getVisibleText(phone.page, '1 change waiting').waitFor();
+}
+
 /** Returns the first page of records that the server holds for the phone's account. */
 export async function fetchServerRecords({
   page,

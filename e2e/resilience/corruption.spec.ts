@@ -12,8 +12,8 @@ import type { Phone } from '../support/Phone';
 import { getButton, getVisibleText, openTab } from '../support/userActions';
 import {
   fetchServerRecords,
-  getAllergen,
   signInToNewAccount,
+  toggleAllergenOffline,
   waitUntilSynced,
 } from './accountActions';
 
@@ -94,9 +94,7 @@ test('an unsent edit survives a corrupt session, queue and revision', async ({
   phone,
 }) => {
   await signInToNewAccount(phone);
-  await phone.setOffline(true);
-  await getAllergen(phone, 'Sesame').click();
-  await getVisibleText(phone.page, '1 change waiting').waitFor();
+  await toggleAllergenOffline(phone, 'Sesame');
 
   await corruptAndRestart(
     phone,

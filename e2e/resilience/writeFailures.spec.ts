@@ -7,6 +7,7 @@ import {
   getAllergen,
   RETRYING_STATUS,
   signInToNewAccount,
+  toggleAllergenOffline,
   waitUntilSynced,
 } from './accountActions';
 
@@ -50,9 +51,7 @@ test('a sync that cannot store its progress finishes once writes succeed', async
   phone,
 }) => {
   await signInToNewAccount(phone);
-  await phone.setOffline(true);
-  await getAllergen(phone, 'Sesame').click();
-  await getVisibleText(phone.page, '1 change waiting').waitFor();
+  await toggleAllergenOffline(phone, 'Sesame');
 
   await phone.updateSettings({ isStorageFailing: true, isOffline: false });
   await expect(getVisibleText(phone.page, RETRYING_STATUS)).toBeVisible();
